@@ -1,0 +1,63 @@
+// Between instants and a zone's wall clock. For the server only: Hermes cannot compute offsets.
+import { tzOffset } from '@date-fns/tz';
+
+import { DAY, MINUTE } from './durations.js';
+import { dateOfUtc, shiftDate } from './localDates.js';
+
+const REMEMBERED_DAYS = 50_000;
+const midnightOffsets = new Map();
+
+const askOffset = (zone, instant) => tzOffset(zone, new Date(instant)) * MINUTE;
+
+// Intl is slow, and every verdict asks about the same few days.
+function offsetAtUtcMidnight(zone, dayNumber) {
+  const key = zone + dayNumber;
+  if (!midnightOffsets.has(key)) {
+    if (midnightOffsets.size >= REMEMBERED_DAYS) midnightOffsets.clear();
+    midnightOffsets.set(key, askOffset(zone, dayNumber * DAY));
+  }
+  return midnightOffsets.get(key);
+}
+
+function offsetAt(zone, instant) {
+  const dayNumber = Math.floor(instant / DAY);
+  const offset = offsetAtUtcMidnight(zone, dayNumber);
+  return offset === offsetAtUtcMidnight(zone, dayNumber + 1) ? offset : askOffset(zone, instant);
+}
+
+/** What the zone's clock shows, as if that were a time in UTC. */
+export const wallClockOf = (instant, zone) => +instant + offsetAt(zone, +instant);
+
+export const localDateOf = (instant, zone) => dateOfUtc(wallClockOf(instant, zone));
+
+function firstInstantAfterGap(zone, before, after) {
+  const newOffset = offsetAt(zone, after);
+  while (after - before > MINUTE) {
+    const middle = before + Math.floor((after - before) / MINUTE / 2) * MINUTE;
+    if (offsetAt(zone, middle) === newOffset) after = middle;
+    else before = middle;
+  }
+  return after;
+}
+
+/**
+ * When the zone's clock shows `wallClock`. A skipped time is the first instant after the gap;
+ * a repeated one is the earlier, or the later for the end of a range.
+ */
+export function instantOfWallClock(wallClock, zone, { isEnd = false } = {}) {
+  const byOldOffset = wallClock - offsetAt(zone, wallClock - DAY);
+  const byNewOffset = wallClock - offsetAt(zone, wallClock + DAY);
+  if (byOldOffset === byNewOffset) return byOldOffset;
+
+  const real = [byOldOffset, byNewOffset].filter((at) => wallClockOf(at, zone) === wallClock);
+  if (real.length === 0) return firstInstantAfterGap(zone, byNewOffset, byOldOffset);
+  return isEnd ? Math.max(...real) : Math.min(...real);
+}
+
+export const startOfLocalDate = (date, zone) => instantOfWallClock(Date.parse(date), zone);
+
+/** The half-open interval of a local date: 23, 24 or 25 hours. */
+export const localDayOf = (date, zone) => ({
+  start: startOfLocalDate(date, zone),
+  end: startOfLocalDate(shiftDate(date, 1), zone),
+});
