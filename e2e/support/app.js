@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+
+import { buildWeb } from '../../scripts/lib/expo.js';
+import { launchServer } from '../../server/test/support/index.js';
+import { launchBrowser } from './browser.js';
+import { openDevice } from './page.js';
+
+/** The real server with an up-to-date web build, and a browser. Options are `launchServer`'s. */
+export async function launchApp(options) {
+  await buildWeb();
+  const server = await launchServer(options);
+  const browser = await launchBrowser().catch(async (error) => {
+    await server.stop();
+    throw error;
+  });
+
+  return {
+    server,
+    browser,
+
+    /**
+     * A page on a new device, closed when test `t` ends; a page error or a call to another host
+     * fails that test. `path` is relative to /app/. `as` is a provider to be signed in already,
+     * which moves the clock a minute if that provider has only just had a code. Also takes
+     * `language`, `width`, `height` and Playwright's context options.
+     */
+    async open(t, { path = '', ...device } = {}) {
+      const { context, problems } = await openDevice(browser, server, device);
+      t.after(async () => {
+        await context.close();
+        assert.deepEqual(problems, []);
+      });
+      const page = await context.newPage();
+      await page.goto(path.replace(/^\//, ''));
+      return page;
+    },
+
+    stop: () => Promise.all([browser.close(), server.stop()]),
+  };
+}

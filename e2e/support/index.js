@@ -1,0 +1,3 @@
+export * from '../../server/test/support/index.js';
+export * from './app.js';
+export { screenshot } from './page.js';
