@@ -41,6 +41,15 @@ const enforceLayers = (root, layers) =>
     };
   });
 
+const WORDS = '/[A-Za-z\\u0600-\\u06ff]/';
+const SHOWN_PROPS =
+  '/^(label|title|subtitle|message|hint|detail|placeholder|aria-label|\\w+Label)$/';
+const UNTRANSLATED_TEXT = [
+  `JSXText[value=${WORDS}]`,
+  `JSXElement > JSXExpressionContainer > Literal[raw=/^'/][value=${WORDS}]`,
+  `JSXAttribute[name.name=${SHOWN_PROPS}] > Literal[value=${WORDS}]`,
+].map((selector) => ({ selector, message: 'Text comes from the catalogues: use t().' }));
+
 export default defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '.data*/'] },
   {
@@ -62,6 +71,11 @@ export default defineConfig([
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       eqeqeq: ['error', 'smart'],
     },
+  },
+  {
+    files: ['mobile/src/**/*.jsx'],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_TEXT] },
   },
   ...enforceLayers('mobile/src', APP_LAYERS),
   ...enforceLayers('server', SERVER_LAYERS),

@@ -1,0 +1,7 @@
+import 'intl-pluralrules';
+import { registerRootComponent } from 'expo';
+
+import { App } from './src/App';
+import './src/theme/global.css';
+
+registerRootComponent(App);

@@ -1,0 +1,3 @@
+import { http } from './http';
+
+export const readHome = () => http.get('/home');

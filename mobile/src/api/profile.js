@@ -1,0 +1,11 @@
+import { http } from './http';
+import { postOnce } from './postOnce';
+
+/** Null until onboarding is done. */
+export const readProfile = () =>
+  http.get('/profile').catch((error) => {
+    if (error.status === 404) return null;
+    throw error;
+  });
+
+export const createProfile = (profile) => postOnce('/profile', profile);

@@ -1,0 +1,25 @@
+import { DAY } from '@childcare/rules/durations';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
+
+import { useConnectionStore } from '../stores/connection';
+import { wipeAtSignOut } from '../stores/session';
+
+export const CACHE_LIFE_MS = 14 * DAY;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 30_000,
+      gcTime: CACHE_LIFE_MS,
+      retry: (failures, error) => !error.refused && failures < 2,
+    },
+    // An action fails in front of the user; it is never parked to be sent later.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+onlineManager.setEventListener((setOnline) =>
+  useConnectionStore.subscribe(({ online }) => setOnline(online)),
+);
+
+wipeAtSignOut(() => queryClient.clear());

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+// One letter: two Arabic initials would join up and read as a word.
+const initialOf = (name) => [...name.trim()][0]?.toUpperCase();
+
+export function Avatar({ name = '', size = 44 }) {
+  return (
+    <View
+      aria-hidden
+      className="items-center justify-center overflow-hidden rounded-full bg-navy-tint"
+      style={{ width: size, height: size }}
+    >
+      <Text
+        variant="strong"
+        color="navy"
+        align="center"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
+      >
+        {initialOf(name)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { Pressable, View } from 'react-native';
+
+import { TINTS } from '../../theme/tints';
+import { classes } from '../../utils/classes';
+
+const FILLS = {
+  white: 'border-line bg-white',
+  cream: 'border-cream-line bg-cream',
+  unread: 'border-amber-line bg-cream',
+  solidNavy: 'border-navy bg-navy',
+  solidOrange: 'border-orange bg-orange',
+};
+const PADDINGS = { normal: 'p-5', tight: 'p-4', row: 'px-4 py-3', none: '' };
+
+/** `fill` is one of FILLS or a tint. With `onPress` the whole card is one button. */
+export function Card({ fill = 'white', padding = 'normal', onPress, className, ...props }) {
+  const look = classes(
+    'rounded-card border shadow-card',
+    FILLS[fill] ?? TINTS[fill].box,
+    PADDINGS[padding],
+    className,
+  );
+  if (!onPress) return <View className={look} {...props} />;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className={classes(look, 'active:opacity-70')}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useOnline } from '../../stores/connection';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function OfflineBanner() {
+  const { t } = useTranslation();
+  if (useOnline()) return null;
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="mx-gutter my-1 flex-row items-center gap-2 rounded-box bg-ink px-3 py-2"
+    >
+      <Icon name="cloud-off-outline" size={18} color="white" />
+      <Text variant="label" color="white">
+        {t('common.offline')}
+      </Text>
+      <Text variant="small" color="white" className="flex-1">
+        {t('common.offlineDetail')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { PROVIDER_TYPES } from '@childcare/rules/inputs/profile';
+import { MIN_BIO_LENGTH } from '@childcare/rules/limits';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../common/Card';
+import { ChoiceField } from '../common/ChoiceField';
+import { TextField } from '../common/TextField';
+
+const SPOKEN = ['ar', 'en', 'fr', 'ur', 'hi', 'fil', 'id', 'tr', 'es'];
+
+function BioField({ control }) {
+  const { t } = useTranslation();
+  const { length } = [...useWatch({ control, name: 'bio' }).trim()];
+  return (
+    <TextField
+      multiline
+      control={control}
+      name="bio"
+      label={t('provider.bio')}
+      hint={t('provider.bioHint', { minimum: MIN_BIO_LENGTH, length })}
+    />
+  );
+}
+
+/** Who the provider is. Children are further fields. */
+export function AboutFields({ control, children }) {
+  const { t } = useTranslation();
+  const types = PROVIDER_TYPES.map((value) => ({ value, label: t(`provider.types.${value}`) }));
+  const languages = SPOKEN.map((value) => ({ value, label: t(`provider.spoken.${value}`) }));
+  return (
+    <Card className="gap-4">
+      <ChoiceField
+        control={control}
+        name="type"
+        layout="fill"
+        label={t('provider.type')}
+        options={types}
+      />
+      <TextField
+        control={control}
+        name="displayName"
+        label={t('provider.displayName')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField control={control} name="city" label={t('provider.city')} autoCapitalize="words" />
+      <BioField control={control} />
+      {children}
+      <ChoiceField
+        multiple
+        control={control}
+        name="languages"
+        label={t('provider.languages')}
+        options={languages}
+      />
+    </Card>
+  );
+}

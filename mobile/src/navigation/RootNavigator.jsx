@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+
+import { useDirection } from '../hooks/useDirection';
+import { useStage } from '../hooks/useStage';
+import StartingScreen from '../screens/signIn/StartingScreen';
+import { navigationRef, openWaitingScreen } from '../services/navigator';
+import colors from '../theme/colors.json';
+import { linking } from './linking';
+import { MainTabs } from './MainTabs';
+import { ONBOARDING, STACK_SCREENS, WELCOME } from './screens';
+import { WhileSignedIn } from './WhileSignedIn';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.navy, background: colors.page },
+};
+
+const SCREENS_OF_STAGE = {
+  signedOut: [WELCOME],
+  starting: [{ name: 'Starting', component: StartingScreen }],
+  onboarding: [ONBOARDING],
+  signedIn: [{ name: 'Tabs', component: MainTabs }, ...STACK_SCREENS],
+};
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const direction = useDirection();
+  const stage = useStage();
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      linking={linking}
+      direction={direction}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={openWaitingScreen}
+      onStateChange={openWaitingScreen}
+    >
+      {/* A link to a screen of a later stage is kept, and opened when that stage comes. */}
+      <Stack.Navigator
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false }}
+      >
+        {SCREENS_OF_STAGE[stage].map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      {stage === 'signedIn' && <WhileSignedIn />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+
+import { useLiveConnection } from '../hooks/useLiveConnection';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
+
+/** Mounted above every screen while a provider is signed in. Each area listens from here. */
+export function WhileSignedIn() {
+  useLiveConnection();
+
+  // Fetched now, every screen opens at once and also offline. One that fails is tried when opened.
+  useEffect(() => {
+    Promise.allSettled(
+      [...TAB_SCREENS, ...STACK_SCREENS].map(({ component }) => component.preload()),
+    );
+  }, []);
+
+  return null;
+}

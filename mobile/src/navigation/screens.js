@@ -1,0 +1,36 @@
+import { lazyScreen } from './lazyScreen';
+
+const screen = (name, path, load) => ({ name, path, component: lazyScreen(load) });
+
+export const WELCOME = screen(
+  'Welcome',
+  'welcome',
+  () => import('../screens/signIn/WelcomeScreen'),
+);
+export const ONBOARDING = screen(
+  'Onboarding',
+  'onboarding',
+  () => import('../screens/signIn/OnboardingScreen'),
+);
+
+export const TAB_SCREENS = [
+  screen('Home', '', () => import('../screens/home/HomeScreen')),
+  screen('Requests', 'requests', () => import('../screens/bookings/RequestsScreen')),
+  screen('Bookings', 'bookings', () => import('../screens/bookings/BookingsScreen')),
+  screen('Chats', 'chats', () => import('../screens/chat/ChatsScreen')),
+  screen('Stories', 'stories', () => import('../screens/stories/StoriesScreen')),
+];
+
+/** The screens that open over the tabs. Each path is also a deep link. */
+// prettier-ignore
+export const STACK_SCREENS = [
+  // Bookings and availability
+
+  // Money
+
+  // Notifications
+
+  // Chat and stories
+
+  // Profile and settings
+];

@@ -1,0 +1,2 @@
+/** A phone lets no app object to being closed. */
+export const guardPageClose = () => () => {};

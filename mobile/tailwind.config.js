@@ -1,0 +1,26 @@
+const colors = require('./src/theme/colors.json');
+
+module.exports = {
+  content: ['./src/**/*.{js,jsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    colors: { ...colors, transparent: 'transparent' },
+    extend: {
+      fontSize: {
+        title: ['30px', '38px'],
+        heading: ['24px', '32px'],
+        section: ['20px', '28px'],
+        lead: ['17px', '24px'],
+        body: ['15px', '22px'],
+        small: ['13px', '19px'],
+        overline: ['12px', '17px'],
+      },
+      borderRadius: { box: '14px', control: '18px', card: '24px', bar: '28px' },
+      spacing: { touch: '44px', control: '54px', gutter: '20px' },
+      maxWidth: { content: '640px' },
+      boxShadow: { card: `0px 6px 16px ${colors.navy}14` },
+      elevation: { card: 2 },
+    },
+  },
+};
