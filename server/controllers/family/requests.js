@@ -1,0 +1,103 @@
+import {
+  ANSWER_BEFORE_START,
+  BOOKABLE_AHEAD,
+  expiryOf,
+  HOLDING_STATUSES,
+} from '#rules/bookingStates';
+import { priceBooking } from '#rules/pricing';
+import { Account } from '../../models/Account.js';
+import { Booking, BY_PARENT } from '../../models/Booking.js';
+import { Child } from '../../models/Child.js';
+import { Provider } from '../../models/Provider.js';
+import { fieldRefusal } from '../../utils/Refusal.js';
+import { presentBooking } from '../bookings/present.js';
+import { findOwnBooking, utcDaysOf } from '../bookings/queries.js';
+import { announceBooking } from '../bookings/transition.js';
+import { presentWithProviders } from '../bookings/withProviders.js';
+import { openConversation } from '../chat/openConversation.js';
+import { readPage } from '../support/paging.js';
+import { readProvider, withProvider } from '../support/transactions.js';
+import { requireBookable } from './directory.js';
+import { requireParent } from './parentProfile.js';
+
+function checkStart(start, now) {
+  if (start - now <= ANSWER_BEFORE_START) throw fieldRefusal('start', 'starts_too_soon');
+  if (start - now > BOOKABLE_AHEAD) throw fieldRefusal('start', 'starts_too_late');
+}
+
+/** The request's children, once it is clear that this parent may make it. */
+async function checkFamily(actor, { providerId, childIds, start }) {
+  checkStart(start, Date.now());
+  const [accounts, children] = await Promise.all([
+    Account.find({ _id: [actor.id, providerId] }, 'target').lean(),
+    Child.find({ _id: childIds, parentId: actor.id }, 'name birthDate').lean(),
+  ]);
+  if (children.length < childIds.length) throw fieldRefusal('childIds', 'unknown_child');
+  if (accounts.length === 2 && accounts[0].target === accounts[1].target) {
+    throw fieldRefusal('providerId', 'own_booking');
+  }
+  return childIds.map((id) => {
+    const { name, birthDate } = children.find(({ _id }) => _id === id);
+    return { id, name, birthDate };
+  });
+}
+
+function quoteFrom(provider, { start, end, childIds, serviceIds }) {
+  const { baseHourlyRate, currency } = requireBookable(provider);
+  const services = provider.services.filter(({ id, active }) => active && serviceIds.includes(id));
+  if (services.length < serviceIds.length) throw fieldRefusal('serviceIds', 'unknown_service');
+  const childCount = childIds.length;
+  return { currency, ...priceBooking({ baseHourlyRate, start, end, childCount, services }) };
+}
+
+export async function quoteBooking(actor, input) {
+  await checkFamily(actor, input);
+  return quoteFrom(await readProvider(input.providerId), input);
+}
+
+export async function placeRequest(actor, input) {
+  const { providerId, start, end } = input;
+  const pair = { providerId, parentId: actor.id };
+  const children = await checkFamily(actor, input);
+  const [{ displayName, photoUrl }, earlier] = await Promise.all([
+    requireParent(actor),
+    Booking.exists({ ...pair, status: [...HOLDING_STATUSES, 'completed'] }).hint(BY_PARENT),
+  ]);
+
+  return withProvider(actor, providerId, async (unit, provider) => {
+    const expiresAt = new Date(expiryOf(unit.now, start));
+    const booking = unit.insert(Booking, {
+      ...pair,
+      parent: { displayName, photoUrl },
+      children,
+      childCount: children.length,
+      returning: Boolean(earlier),
+      start,
+      end,
+      utcDays: utcDaysOf(input),
+      timeZone: provider.timeZone,
+      ...quoteFrom(provider, input),
+      status: 'requested',
+      statusHistory: [{ status: 'requested', at: unit.now, by: 'parent' }],
+      paymentStatus: 'authorized',
+      expiresAt,
+      closedAt: expiresAt,
+      createdAt: unit.now,
+    });
+    if (!provider.currencyLocked) {
+      unit.update(Provider, { _id: providerId }, { $set: { currencyLocked: true } });
+    }
+    openConversation(unit, booking);
+    await announceBooking(unit, provider, booking);
+    return presentBooking(booking, actor, unit.now);
+  });
+}
+
+export async function listFamilyBookings(actor, query) {
+  const own = { parentId: actor.id };
+  const { rows, nextCursor } = await readPage(Booking, own, query, { by: 'createdAt' });
+  return { items: await presentWithProviders(rows, actor), nextCursor };
+}
+
+export const readFamilyBooking = async (actor, { id }) =>
+  (await presentWithProviders([await findOwnBooking(actor, id)], actor))[0];

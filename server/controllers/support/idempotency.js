@@ -1,0 +1,50 @@
+import { createHash } from 'node:crypto';
+
+import AsyncLock from 'async-lock';
+
+import { DAY } from '#rules/durations';
+import { Receipt } from '../../models/Receipt.js';
+import { Refusal } from '../../utils/Refusal.js';
+
+const queues = new AsyncLock({ maxPending: Infinity });
+
+const digest = (value) => createHash('sha256').update(JSON.stringify(value)).digest('base64url');
+
+/**
+ * Runs a call at most once for its key. The receipt commits with the call's own transaction, and
+ * a repeat gets the record afresh from `reread`, or the stored reply where there is no record.
+ */
+export function runOnce(actor, { key, request, run, reread }) {
+  const _id = digest([actor.id, key]);
+  const fingerprint = digest(request);
+  const findReceipt = () => Receipt.findOne({ _id, purgeAt: { $gt: new Date() } }).lean();
+
+  function repeat(receipt) {
+    if (receipt.fingerprint !== fingerprint) throw new Refusal(422, 'key_reused');
+    return reread ? reread(actor, { id: receipt.recordId }) : receipt.reply;
+  }
+
+  actor.riders.push((unit, reply) => {
+    unit.remove(Receipt, { _id, purgeAt: { $lte: unit.now } });
+    unit.insert(Receipt, {
+      _id,
+      accountId: actor.id,
+      fingerprint,
+      ...(reread ? { recordId: reply.id } : { reply }),
+      purgeAt: new Date(+unit.now + DAY),
+    });
+  });
+
+  return queues.acquire(_id, async () => {
+    const earlier = await findReceipt();
+    if (earlier) return repeat(earlier);
+    try {
+      return await run();
+    } catch (error) {
+      // The same call may have won on another process.
+      const winner = await findReceipt();
+      if (winner) return repeat(winner);
+      throw error;
+    }
+  });
+}

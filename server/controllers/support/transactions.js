@@ -1,0 +1,53 @@
+import AsyncLock from 'async-lock';
+
+import { runUnitOfWork } from '../../database/unitOfWork.js';
+import { Provider } from '../../models/Provider.js';
+import { found } from '../../utils/Refusal.js';
+
+/** The actor behind due work. */
+export const SYSTEM = { role: 'system' };
+
+const queues = new AsyncLock({ maxPending: Infinity });
+
+const liveProvider = (id) => ({ _id: id, status: { $ne: 'deleted' } });
+
+/**
+ * Runs `work(unit)` in a transaction. An actor's `riders` (an idempotency receipt, an audit
+ * entry) are written with the first transaction that commits.
+ */
+export async function transact(actor, work) {
+  const result = await runUnitOfWork(async (unit) => {
+    unit.actor = actor;
+    const outcome = await work(unit);
+    actor.riders?.forEach((ride) => ride(unit, outcome));
+    return outcome;
+  });
+  actor.riders?.splice(0);
+  return result;
+}
+
+/**
+ * Runs `work(unit, provider)` as the only writer of that provider's bookings, hours and money.
+ * A transaction alone would let two accepts both see a free place. Writing the provider first
+ * makes them conflict, on any process; the queue in front only saves retries.
+ */
+export function withProvider(actor, providerId, work, { evenDeleted = false } = {}) {
+  const filter = evenDeleted ? { _id: providerId } : liveProvider(providerId);
+  return queues.acquire(providerId, () =>
+    transact(actor, async (unit) => {
+      const provider = await Provider.collection.findOneAndUpdate(
+        filter,
+        { $inc: { lockCount: 1 } },
+        { session: unit.session },
+      );
+      return work(unit, found(provider));
+    }),
+  );
+}
+
+/** `withProvider` for a provider's own calls. */
+export const asProvider = (actor, work) => withProvider(actor, actor.id, work);
+
+/** Reads a provider without the lock. `fields` is a projection. */
+export const readProvider = async (id, fields) =>
+  found(await Provider.findOne(liveProvider(id), fields).lean());

@@ -1,0 +1,30 @@
+export default {
+  en: {
+    errors: {
+      not_json: 'The request body is not valid JSON',
+      unauthenticated: 'Please sign in again',
+      forbidden: 'This account cannot do that',
+      not_found: 'This was not found. It may have been removed',
+      too_large: 'This is too large to send',
+      too_fast: 'Too many requests. Wait a moment and try again',
+      key_reused: 'This Idempotency-Key was already used for a different request',
+      too_many_records: 'The limit of {{limit}} has been reached',
+      unavailable: 'The service cannot be reached right now. Try again in a moment',
+      internal: 'Something went wrong on our side. Try again',
+    },
+  },
+  ar: {
+    errors: {
+      not_json: 'محتوى الطلب ليس بصيغة JSON صحيحة',
+      unauthenticated: 'يرجى تسجيل الدخول من جديد',
+      forbidden: 'لا يملك هذا الحساب صلاحية ذلك',
+      not_found: 'لم نعثر على هذا العنصر. ربما حُذف',
+      too_large: 'الحجم أكبر من المسموح به',
+      too_fast: 'طلبات كثيرة. انتظر قليلًا ثم أعد المحاولة',
+      key_reused: 'استُخدم مفتاح Idempotency-Key هذا مع طلب مختلف',
+      too_many_records: 'بلغت الحد الأقصى وهو {{limit}}',
+      unavailable: 'الخدمة غير متاحة الآن. أعد المحاولة بعد قليل',
+      internal: 'حدث خطأ من جهتنا. أعد المحاولة',
+    },
+  },
+};

@@ -1,0 +1,30 @@
+import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { expireRequests } from '../controllers/bookings/expiry.js';
+import { purgeOutdated } from '../controllers/purge.js';
+import { log } from '../utils/log.js';
+
+const PAUSE = 2000;
+
+// Each finds its work by an indexed due date, and is safe on several processes at once.
+// One that resolves to true may have more to do, and runs again without a pause.
+const JOBS = [expireRequests, purgeOutdated];
+
+async function repeat(job, signal) {
+  while (!signal.aborted) {
+    const more = await job().catch((error) => log.warn({ err: error }, `${job.name} failed`));
+    if (more !== true) await sleep(PAUSE, null, { signal }).catch(() => {});
+  }
+}
+
+/** Runs each job in its own loop, so that a slow one delays no other. Returns their stop. */
+export function startJobs() {
+  const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
+  const running = JOBS.map((job) => repeat(job, stopping.signal));
+  return () => {
+    stopping.abort();
+    return Promise.all(running);
+  };
+}

@@ -1,0 +1,77 @@
+import { Server } from 'socket.io';
+
+import {
+  DEVICES_REVOKED,
+  loadRevocations,
+  rememberRevoked,
+} from '../controllers/auth/revocations.js';
+import { identify } from '../controllers/auth/signIns.js';
+import { presentNotification } from '../controllers/notifications/inbox.js';
+import { followEvents } from '../database/eventFeed.js';
+import { LANGUAGES, translatorFor } from '../i18n/index.js';
+import { describeFailure } from '../middleware/errors.js';
+
+const MAX_PAYLOAD_BYTES = 64 * 1024;
+
+// Events that are worded or shaped for each reader; any other goes out as it was emitted.
+const PRESENTERS = { 'notification:new': presentNotification };
+
+function admitSocket(socket, next) {
+  const { auth, headers } = socket.handshake;
+  const asked = auth.language ?? headers['accept-language']?.slice(0, 2);
+  const language = LANGUAGES.includes(asked) ? asked : 'en';
+  const t = translatorFor(language);
+  try {
+    socket.data.actor = { ...identify(auth.token), language, t };
+    next();
+  } catch (failure) {
+    const { error } = describeFailure(failure, t);
+    next(Object.assign(new Error(error.message), { data: error }));
+  }
+}
+
+function welcomeSocket(socket) {
+  const { actor } = socket.data;
+  socket.join(actor.id);
+  const expiry = setTimeout(() => socket.disconnect(true), actor.until - Date.now());
+  socket.on('disconnect', () => clearTimeout(expiry));
+}
+
+/** Serves Socket.IO on the HTTP server. Resolves to a function that stops it. */
+export async function startRealtime(httpServer) {
+  const io = new Server(httpServer, {
+    cors: { origin: '*' },
+    serveClient: false,
+    maxHttpBufferSize: MAX_PAYLOAD_BYTES,
+  });
+  io.use(admitSocket).on('connection', welcomeSocket);
+
+  const { sockets, adapter } = io.sockets;
+  const socketsOf = (accountId) =>
+    [...(adapter.rooms.get(accountId) ?? [])].map((id) => sockets.get(id));
+
+  function deliver({ to, name, payload }) {
+    if (name === DEVICES_REVOKED) rememberRevoked(payload.deviceIds);
+    for (const socket of socketsOf(to)) {
+      const { actor } = socket.data;
+      if (name !== DEVICES_REVOKED)
+        socket.emit(name, PRESENTERS[name]?.(payload, actor) ?? payload);
+      else if (payload.deviceIds.includes(actor.deviceId)) socket.disconnect(true);
+    }
+  }
+
+  // Closing a transport makes its client reconnect, and so catch up on what it missed.
+  const dropConnections = () => sockets.forEach((socket) => socket.conn.close());
+
+  const stopFeed = await followEvents({
+    onEvent: deliver,
+    async onFreshStart() {
+      await loadRevocations();
+      dropConnections();
+    },
+  });
+  return async () => {
+    io.engine.close();
+    await stopFeed();
+  };
+}

@@ -1,0 +1,40 @@
+import * as z from 'zod';
+
+import { codeCheckInput, codeRequestInput, refreshInput } from '#rules/inputs/auth';
+import { checkCode, sendCode } from '../controllers/auth/codes.js';
+import { closeSignIn, renewSignIn } from '../controllers/auth/signIns.js';
+import { limitCodes } from '../middleware/rateLimits.js';
+import { count, flag, id, named, text } from './replies/common.js';
+
+const tokensReply = named('Tokens', { accessToken: text, refreshToken: text, accountId: id });
+
+export const authRoutes = [
+  {
+    on: 'POST /auth/otp/request',
+    summary: 'Send a one-time code to a phone or an e-mail address',
+    before: limitCodes,
+    body: codeRequestInput,
+    reply: z.object({ resendAfterSeconds: count, validForSeconds: count }),
+    run: sendCode,
+  },
+  {
+    on: 'POST /auth/otp/verify',
+    summary: 'Sign in with the code. `isNew` holds until the account has a profile',
+    body: codeCheckInput,
+    reply: tokensReply.extend({ isNew: flag }),
+    run: checkCode,
+  },
+  {
+    on: 'POST /auth/refresh',
+    summary: 'Trade a refresh token for a new pair',
+    body: refreshInput,
+    reply: tokensReply,
+    run: renewSignIn,
+  },
+  {
+    on: 'POST /auth/logout',
+    summary: 'End this device’s sign-in',
+    body: refreshInput,
+    run: closeSignIn,
+  },
+];

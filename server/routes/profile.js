@@ -1,0 +1,124 @@
+import * as z from 'zod';
+
+import {
+  newProfileInput,
+  profileChangesInput,
+  qualificationInput,
+  serviceInput,
+  serviceOrderInput,
+} from '#rules/inputs/profile';
+import * as profile from '../controllers/profile/profile.js';
+import * as qualifications from '../controllers/profile/qualifications.js';
+import { listReviews } from '../controllers/profile/reviews.js';
+import * as services from '../controllers/profile/services.js';
+import { pageQuery } from '../controllers/support/paging.js';
+import { forRoles } from './mountRoutes.js';
+import { count, pageOf, text } from './replies/common.js';
+import {
+  providerReply,
+  qualificationReply,
+  ratingFields,
+  reviewReply,
+  serviceReply,
+} from './replies/profiles.js';
+
+export const profileRoutes = forRoles(
+  ['provider'],
+  [
+    {
+      on: 'POST /profile',
+      summary: 'Create the draft profile',
+      body: newProfileInput,
+      reply: providerReply,
+      status: 201,
+      run: profile.createProfile,
+      reread: profile.readProfile,
+    },
+    {
+      on: 'GET /profile',
+      summary: 'Read the profile; 404 until onboarding is done',
+      reply: providerReply.extend({ contact: text }),
+      run: profile.readProfile,
+    },
+    {
+      on: 'PATCH /profile',
+      summary: 'Change the profile or the base rate, or pause new requests',
+      body: profileChangesInput,
+      reply: providerReply,
+      run: profile.editProfile,
+    },
+    {
+      on: 'POST /profile/submit',
+      summary: 'Submit a draft for review',
+      reply: providerReply,
+      run: profile.submitProfile,
+      reread: profile.readProfile,
+    },
+    {
+      on: 'GET /qualifications',
+      summary: 'List qualifications',
+      query: pageQuery,
+      reply: pageOf(qualificationReply),
+      run: qualifications.listQualifications,
+    },
+    {
+      on: 'POST /qualifications',
+      summary: 'Add a qualification with its certificate',
+      body: qualificationInput,
+      reply: qualificationReply,
+      status: 201,
+      run: qualifications.addQualification,
+      reread: qualifications.readQualification,
+    },
+    {
+      on: 'PATCH /qualifications/:id',
+      summary: 'Change a qualification, which then needs verifying again',
+      body: qualificationInput.partial(),
+      reply: qualificationReply,
+      run: qualifications.editQualification,
+    },
+    {
+      on: 'DELETE /qualifications/:id',
+      summary: 'Delete a qualification and its certificate',
+      run: qualifications.removeQualification,
+    },
+    {
+      on: 'GET /services',
+      summary: 'List add-on services in their order',
+      query: pageQuery,
+      reply: pageOf(serviceReply),
+      run: services.listServices,
+    },
+    {
+      on: 'POST /services',
+      summary: 'Add an add-on service',
+      body: serviceInput,
+      reply: serviceReply,
+      status: 201,
+      run: services.addService,
+      reread: services.readService,
+    },
+    {
+      on: 'PUT /services/order',
+      summary: 'Reorder the services',
+      body: serviceOrderInput,
+      reply: pageOf(serviceReply),
+      run: services.orderServices,
+    },
+    {
+      on: 'PATCH /services/:id',
+      summary: 'Change a service. Existing bookings keep their prices',
+      body: serviceInput.partial(),
+      reply: serviceReply,
+      run: services.editService,
+    },
+    { on: 'DELETE /services/:id', summary: 'Delete a service', run: services.removeService },
+    {
+      on: 'GET /reviews',
+      summary: 'List reviews, with the number for each rating from 1 to 5',
+      query: pageQuery,
+      reply: pageOf(reviewReply, { ...ratingFields, distribution: z.record(text, count) }),
+      run: listReviews,
+    },
+  ],
+);

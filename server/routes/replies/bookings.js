@@ -1,0 +1,138 @@
+import * as z from 'zod';
+
+import { BOOKING_STATUSES } from '#rules/bookingStates';
+import { SERVICE_UNITS } from '#rules/pricing';
+import { count, day, flag, id, moment, money, named, text } from './common.js';
+import { careNoteFields, hoursReply, providerReply } from './profiles.js';
+
+const status = z.enum(BOOKING_STATUSES);
+const span = z.object({ start: moment, end: moment });
+const namedBookings = z.array(span.extend({ id, parentName: text }));
+const person = z.object({ id, displayName: text, photoUrl: text.nullable() });
+const child = z.object({ id, name: text, ageMonths: count });
+
+export const quoteReply = named('Quote', {
+  currency: text,
+  minutes: count,
+  baseHourlyRate: money,
+  baseAmount: money,
+  addOns: z.array(
+    z.object({
+      serviceId: id,
+      name: text,
+      price: money,
+      unit: z.enum(SERVICE_UNITS),
+      qty: z.number(),
+      amount: money,
+    }),
+  ),
+  subtotal: money,
+  platformFee: money,
+  total: money,
+  providerNet: money,
+});
+
+const acceptance = z.union([
+  z.object({
+    ok: z.literal(true),
+    wouldBlock: namedBookings,
+    peakBookings: count,
+    peakChildren: count,
+    tooManyChildren: flag,
+    gapMinutes: z.number().nullable(),
+  }),
+  z.object({
+    ok: z.literal(false),
+    code: z.enum(['expired', 'not_approved', 'outside_availability', 'fully_booked']),
+    message: text,
+    closed: z.array(span).optional(),
+    full: z.array(span).optional(),
+    filledBy: namedBookings.optional(),
+  }),
+]);
+
+export const bookingReply = named('Booking', {
+  id,
+  providerId: id,
+  provider: person.optional(),
+  parentId: id,
+  parent: person,
+  conversationId: id,
+  returning: flag,
+  childIds: z.array(id),
+  children: z.array(child),
+  ...span.shape,
+  timeZone: text,
+  ...quoteReply.shape,
+  status,
+  statusHistory: z.array(
+    z.object({
+      status,
+      at: moment,
+      by: z.enum(['parent', 'provider', 'system']),
+      reason: text.optional(),
+      reasonCode: text.optional(),
+    }),
+  ),
+  paymentStatus: z.enum(['authorized', 'captured', 'refunded']),
+  reviewed: flag,
+  acceptance: acceptance.optional(),
+  expiresAt: moment,
+  createdAt: moment,
+});
+
+export const fullBookingReply = bookingReply.extend({
+  date: day,
+  children: z.array(child.extend(z.object(careNoteFields).partial().shape)),
+  careNotes: z.object({ open: flag, closesAt: moment.nullable() }),
+});
+
+export const resultsReply = z.object({
+  results: z.array(
+    z.object({
+      id,
+      ok: flag,
+      status: status.optional(),
+      error: z.object({ code: text, message: text }).optional(),
+    }),
+  ),
+});
+
+const outline = named('BookingOutline', {
+  id,
+  parentId: id,
+  parentName: text,
+  childCount: count,
+  ...span.shape,
+  status,
+  expiresAt: moment,
+});
+
+export const availabilityReply = hoursReply.extend({
+  paused: flag,
+  timeZone: text,
+  today: day,
+  misfits: z.array(outline.extend({ code: z.enum(['outside_availability', 'over_capacity']) })),
+});
+
+export const timelineReply = span.extend({
+  date: day,
+  capacity: count,
+  open: z.array(span),
+  occupancy: z.array(span.extend({ bookings: count, children: count })),
+  bookings: z.array(outline),
+});
+
+export const homeReply = z.object({
+  provider: providerReply,
+  today: day,
+  requestCount: count,
+  nextExpiresAt: moment.nullable(),
+  todayCount: count,
+  overdueCount: count,
+  unreadChats: count,
+  unreadNotifications: count,
+  wallet: z.object({ available: money, pending: money, currency: text }),
+  agenda: z.array(outline),
+  overdue: z.array(outline),
+});

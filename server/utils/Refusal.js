@@ -1,0 +1,27 @@
+/**
+ * A call that the server turns down. Its message is `errors.<code>`, filled with `values`, and
+ * `fields` maps an input path to a catalogue key. The door words both in the caller's language.
+ */
+export class Refusal extends Error {
+  constructor(status, code, { values, fields, details } = {}) {
+    super(code);
+    Object.assign(this, { status, code, values, fields, details });
+  }
+}
+
+/** Input that failed validation. Its `fields` are already worded. */
+export class InvalidInput extends Refusal {
+  constructor(fields) {
+    super(422, 'invalid_input', { fields });
+  }
+}
+
+/** The record, or a 404. Someone else's record is refused exactly like a missing one. */
+export function found(record) {
+  if (!record) throw new Refusal(404, 'not_found');
+  return record;
+}
+
+/** A 422 about one field, worded as `errors.<code>`. */
+export const fieldRefusal = (field, code, values) =>
+  new Refusal(422, code, { values, fields: { [field]: `errors.${code}` } });
