@@ -3,13 +3,14 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expireRequests } from '../controllers/bookings/expiry.js';
 import { purgeOutdated } from '../controllers/purge.js';
+import { finishTexts, sendTexts } from '../controllers/texts/sendTexts.js';
 import { log } from '../utils/log.js';
 
 const PAUSE = 2000;
 
 // Each finds its work by an indexed due date, and is safe on several processes at once.
 // One that resolves to true may have more to do, and runs again without a pause.
-const JOBS = [expireRequests, purgeOutdated];
+const JOBS = [sendTexts, expireRequests, purgeOutdated];
 
 async function repeat(job, signal) {
   while (!signal.aborted) {
@@ -25,6 +26,6 @@ export function startJobs() {
   const running = JOBS.map((job) => repeat(job, stopping.signal));
   return () => {
     stopping.abort();
-    return Promise.all(running);
+    return Promise.all(running).then(finishTexts);
   };
 }
