@@ -1,3 +1,4 @@
-import { afterInstall } from './lib/install.js';
+import { exitWithError } from '../server/utils/StartupError.js';
+import { buildWeb } from './lib/expo.js';
 
-await afterInstall(async () => (await import('./lib/expo.js')).buildWeb());
+await buildWeb().catch(exitWithError);

@@ -1,9 +1,5 @@
-import { afterInstall } from './lib/install.js';
+// Loading the settings first reports a bad one before the build, not after it.
+import '../server/config/settings.js';
+import './buildWeb.js';
 
-await afterInstall(async () => {
-  // A bad setting is reported now, not after the build.
-  await import('../server/config/settings.js');
-  const { buildWeb } = await import('./lib/expo.js');
-  await buildWeb();
-  await import('../server/index.js');
-});
+await import('../server/index.js');

@@ -1,15 +1,17 @@
 import { availableParallelism } from 'node:os';
 
+import { glob } from 'tinyglobby';
+
+import { findMongod } from '../server/database/local/binary.js';
 import { exitWithError, StartupError } from '../server/utils/StartupError.js';
-import { afterInstall } from './lib/install.js';
+import { findChromium } from './lib/chromium.js';
+import { buildWeb, exportPhones } from './lib/expo.js';
 import { ROOT, run, runNode } from './lib/run.js';
 
 const cores = availableParallelism();
-const expo = () => import('./lib/expo.js');
 const npm = (...args) => run('npm', ['--silent', ...args], { shell: process.platform === 'win32' });
 
 async function nodeTests(folder, concurrency, filters) {
-  const { glob } = await import('tinyglobby');
   const files = (await glob(`${folder}/**/*.test.js`, { cwd: ROOT }))
     .filter((file) => !filters.length || filters.some((word) => file.includes(word)))
     .sort();
@@ -18,28 +20,25 @@ async function nodeTests(folder, concurrency, filters) {
   await runNode(['--test', '--test-reporter=spec', ...flags, ...files]);
 }
 
-const fetchMongod = async () => (await import('../server/database/local/binary.js')).findMongod();
-
 const STEPS = {
   format: () => npm('exec', '--', 'prettier', '--check', '--log-level', 'warn', '.'),
   lint: () => npm('run', 'lint'),
   rules: (filters) => nodeTests('rules/test', cores, filters),
   async api(filters) {
-    await fetchMongod();
+    await findMongod();
     // These spend much of their time waiting for the database's disk.
     await nodeTests('server/test', cores + 1, filters);
   },
   component: (filters) =>
     npm('test', '--workspace', 'mobile', '--', `--maxWorkers=${cores}`, ...filters),
   async export() {
-    const { buildWeb, exportPhones } = await expo();
     await exportPhones();
     await buildWeb();
   },
   async browser(filters) {
-    await fetchMongod();
-    await (await import('./lib/chromium.js')).findChromium();
-    await (await expo()).buildWeb();
+    await findMongod();
+    await findChromium();
+    await buildWeb();
     await nodeTests('e2e', Math.max(2, cores - 1), filters);
   },
 };
@@ -52,20 +51,18 @@ if (filters.length && !named.length) {
   exitWithError(new StartupError(`Usage: npm test -- [${steps}] [part of a file name]`));
 }
 
-await afterInstall(async () => {
-  const results = [];
-  for (const name of named.length ? named : Object.keys(STEPS)) {
-    console.log(`\n== ${name}`);
-    const started = performance.now();
-    const passed = await STEPS[name](filters).then(
-      () => true,
-      (error) => console.error(error instanceof StartupError ? error.message : error),
-    );
-    results.push({ name, passed, seconds: Math.round((performance.now() - started) / 1000) });
-  }
-  console.log();
-  for (const { name, passed, seconds } of results) {
-    console.log(`${passed ? 'ok    ' : 'FAILED'} ${name.padEnd(10)} ${seconds} s`);
-  }
-  process.exitCode = results.every(({ passed }) => passed) ? 0 : 1;
-});
+const results = [];
+for (const name of named.length ? named : Object.keys(STEPS)) {
+  console.log(`\n== ${name}`);
+  const started = performance.now();
+  const passed = await STEPS[name](filters).then(
+    () => true,
+    (error) => console.error(error instanceof StartupError ? error.message : error),
+  );
+  results.push({ name, passed, seconds: Math.round((performance.now() - started) / 1000) });
+}
+console.log();
+for (const { name, passed, seconds } of results) {
+  console.log(`${passed ? 'ok    ' : 'FAILED'} ${name.padEnd(10)} ${seconds} s`);
+}
+process.exitCode = results.every(({ passed }) => passed) ? 0 : 1;

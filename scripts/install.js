@@ -1,11 +1,11 @@
-// Runs before any package is installed, so it imports none.
+// Preloaded by the npm scripts with `node --import`. It runs before any package is there.
 import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { exitWithError, StartupError } from '../../server/utils/StartupError.js';
-import { ROOT, run } from './run.js';
+import { exitWithError, StartupError } from '../server/utils/StartupError.js';
+import { ROOT, run } from './lib/run.js';
 
 const STAMP = join(ROOT, 'node_modules', '.installed-from');
 
@@ -29,7 +29,4 @@ async function ensureInstalled() {
   await writeFile(STAMP, wanted);
 }
 
-/** Installs what is missing, then runs the script's work, which may only now import packages. */
-export async function afterInstall(work) {
-  await ensureInstalled().then(work).catch(exitWithError);
-}
+await ensureInstalled().catch(exitWithError);
