@@ -1,5 +1,6 @@
 export default {
   en: {
+    calendar: { summary: 'Childcare: {{name}}' },
     errors: {
       expired: 'This request has expired',
       not_approved: 'Your profile must be approved before you can accept requests',
@@ -38,6 +39,7 @@ export default {
     },
   },
   ar: {
+    calendar: { summary: 'رعاية أطفال: {{name}}' },
     errors: {
       expired: 'انتهت مهلة هذا الطلب',
       not_approved: 'يجب اعتماد ملفك قبل قبول الطلبات',

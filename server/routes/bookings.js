@@ -6,6 +6,7 @@ import { manyBookingsInput, REASON_INPUTS } from '#rules/inputs/bookings';
 import { localDate, typedInteger } from '#rules/inputs/fields';
 import { takeAction, takeActionOnMany } from '../controllers/bookings/actions.js';
 import * as availability from '../controllers/bookings/availability.js';
+import { writeCalendarFile } from '../controllers/bookings/calendarFile.js';
 import { listBookings, readBookingInFull, rereadBooking } from '../controllers/bookings/read.js';
 import { readTimeline } from '../controllers/bookings/timeline.js';
 import { readHome } from '../controllers/home.js';
@@ -62,6 +63,13 @@ export const bookingRoutes = forRoles(
       summary: 'Read a booking, with medical and emergency data while its window is open',
       reply: fullBookingReply,
       run: readBookingInFull,
+    },
+    {
+      on: 'GET /bookings/:id/calendar.ics',
+      summary: 'A booking as a calendar event, without child data',
+      produces: 'text/calendar',
+      run: writeCalendarFile,
+      send: (file, req, res) => res.attachment('booking.ics').send(file),
     },
     ...actionRoutes,
     {

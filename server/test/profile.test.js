@@ -1,0 +1,127 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import {
+  allItems,
+  approvedProvider,
+  draftProvider,
+  launchServer,
+  ok,
+  operator,
+  parentWithChildren,
+  pendingProvider,
+  refused,
+} from './support/index.js';
+
+const server = await launchServer();
+after(() => server.stop());
+const staff = await operator(server);
+
+test('a new account has no records, and submitting names every missing thing', async () => {
+  const provider = await draftProvider(server, { bio: 'Too short', photoUrl: null });
+  assert.equal(provider.profile.status, 'draft');
+  for (const list of ['bookings', 'qualifications', 'services', 'reviews', 'notifications']) {
+    assert.deepEqual(await allItems(provider, `/${list}`), []);
+  }
+  const { fields } = await refused(provider.post('/profile/submit'), 422, 'profile_incomplete');
+  const missing = ['photoUrl', 'bio', 'baseHourlyRate', 'availability', 'qualifications'];
+  assert.deepEqual(Object.keys(fields), missing);
+  assert.equal(fields.qualifications, 'Add at least one qualification');
+  await refused(provider.post('/profile', provider.profile), 409, 'profile_exists');
+});
+
+test('a provider cannot set their own status, rating, wallet or capacity', async () => {
+  const provider = await draftProvider(server);
+  const wishes = { status: 'approved', ratingAvg: 5, wallet: { available: 1 }, capacity: 9 };
+  const { contact, ...before } = await ok(provider.get('/profile'));
+  assert.deepEqual(await ok(provider.patch('/profile', wishes)), before);
+  await refused(provider.put('/availability', { rules: [], capacity: 2 }), 422);
+  await refused(provider.patch('/profile', { timeZone: 'Mars/Olympus' }), 422);
+  await refused(staff.patch(`/operator/providers/${provider.id}`, { status: 'approved' }), 409);
+});
+
+test('the operator sends a profile back with a note, then approves it, all on record', async () => {
+  const provider = await pendingProvider(server);
+  const parent = await parentWithChildren(server);
+  const path = `/operator/providers/${provider.id}`;
+  const pending = await allItems(staff, '/operator/providers?status=pending');
+  assert.equal(
+    pending.find(({ id }) => id === provider.id).qualifications[0].verification,
+    'pending',
+  );
+  await refused(parent.get(`/parent/providers/${provider.id}`), 404);
+
+  await refused(staff.patch(path, { status: 'draft' }), 422, 'note_required');
+  await ok(staff.patch(path, { status: 'draft', note: 'The photo is blurred' }));
+  assert.equal((await ok(provider.get('/profile'))).statusNote, 'The photo is blurred');
+  await ok(provider.post('/profile/submit'));
+  await ok(staff.patch(path, { status: 'approved' }));
+  await ok(parent.get(`/parent/providers/${provider.id}`));
+
+  const notices = await allItems(provider, '/notifications?after=0');
+  assert.deepEqual(
+    notices.map(({ seq, title }) => [seq, title]),
+    [
+      [1, 'Your profile needs changes'],
+      [2, 'Profile approved'],
+    ],
+  );
+  const audit = (await allItems(staff, '/operator/audit-log')).filter(
+    ({ recordId }) => recordId === provider.id,
+  );
+  assert.deepEqual(
+    audit.map(({ input }) => input.status),
+    ['approved', 'draft'],
+  );
+  assert.equal(audit[0].operator, staff.target);
+});
+
+test('editing a verified qualification makes it pending again', async () => {
+  const provider = await approvedProvider(server);
+  const { id, title, fileUrl } = provider.qualification;
+  const edit = async (changes) =>
+    (await ok(provider.patch(`/qualifications/${id}`, changes))).verification;
+  await ok(staff.patch(`/operator/qualifications/${id}`, { verification: 'verified' }));
+  assert.equal(await edit({ title }), 'verified');
+  assert.equal(await edit({ title: 'Nursing' }), 'pending');
+  await refused(provider.patch(`/qualifications/${id}`, { year: 2028 }), 422, 'future_year');
+
+  const other = await draftProvider(server);
+  const borrowed = { title, issuer: 'Someone', year: 2020, fileUrl };
+  await refused(other.post('/qualifications', borrowed), 422, 'file_unknown');
+});
+
+test('services are edited, switched off and reordered', async () => {
+  const services = ['Dinner', 'Homework', 'Pick-up'].map((name) => ({
+    name,
+    price: 500,
+    unit: 'perHour',
+  }));
+  const provider = await approvedProvider(server, { services });
+  const [dinner, homework, pickUp] = provider.services.map(({ id }) => id);
+  await ok(provider.patch(`/services/${homework}`, { active: false }));
+  assert.equal((await ok(provider.patch(`/services/${homework}`, { price: 700 }))).active, false);
+  await refused(
+    provider.put('/services/order', { ids: [pickUp, dinner] }),
+    422,
+    'order_incomplete',
+  );
+  await ok(provider.put('/services/order', { ids: [pickUp, homework, dinner] }));
+
+  const own = await allItems(provider, '/services?limit=2');
+  assert.deepEqual(
+    own.map(({ id, sortOrder }) => [id, sortOrder]),
+    [
+      [pickUp, 0],
+      [homework, 1],
+      [dinner, 2],
+    ],
+  );
+  const listing = await ok(
+    (await parentWithChildren(server)).get(`/parent/providers/${provider.id}`),
+  );
+  assert.deepEqual(
+    listing.services.map(({ name }) => name),
+    ['Pick-up', 'Dinner'],
+  );
+});
