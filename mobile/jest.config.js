@@ -9,6 +9,7 @@ const UNTRANSPILED = [
 ];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['<rootDir>/src'],

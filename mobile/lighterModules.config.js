@@ -1,0 +1,29 @@
+// Metro bundles whole modules. These two would add 90 kB, gzipped, of data that we never read.
+const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { dirname, join } = require('node:path');
+
+const ICON_TABLE = 'glyphmaps/MaterialCommunityIcons.json';
+const USED_ICONS = join(__dirname, 'node_modules/.used-icons/table.json');
+
+/** The icon table cut down to the names that appear in quotes somewhere in our source. */
+function writeUsedIcons() {
+  const all = require(`@expo/vector-icons/build/vendor/react-native-vector-icons/${ICON_TABLE}`);
+  const quoted = readdirSync(join(__dirname, 'src'), { recursive: true })
+    .filter((file) => /\.jsx?$/.test(file))
+    .flatMap((file) => readFileSync(join(__dirname, 'src', file), 'utf8').match(/(?<=['"])[a-z\d-]+(?=['"])/g) ?? []);
+  const used = new Set(quoted);
+  mkdirSync(dirname(USED_ICONS), { recursive: true });
+  writeFileSync(USED_ICONS, JSON.stringify(Object.fromEntries(Object.entries(all).filter(([name]) => used.has(name)))));
+}
+
+writeUsedIcons();
+
+exports.resolveLighter = (context, request, platform) => {
+  // Our own catalogues word every problem, so zod's translations go unused.
+  if (request === '../locales/index.js' && /[\\/]zod[\\/]/.test(context.originModulePath)) {
+    return { type: 'empty' };
+  }
+  // In development the whole table stays, so that a new icon needs no restart.
+  if (request.endsWith(ICON_TABLE) && !context.dev) return { type: 'sourceFile', filePath: USED_ICONS };
+  return context.resolveRequest(context, request, platform);
+};
