@@ -10,10 +10,17 @@ function writeUsedIcons() {
   const all = require(`@expo/vector-icons/build/vendor/react-native-vector-icons/${ICON_TABLE}`);
   const quoted = readdirSync(join(__dirname, 'src'), { recursive: true })
     .filter((file) => /\.jsx?$/.test(file))
-    .flatMap((file) => readFileSync(join(__dirname, 'src', file), 'utf8').match(/(?<=['"])[a-z\d-]+(?=['"])/g) ?? []);
+    .flatMap(
+      (file) =>
+        readFileSync(join(__dirname, 'src', file), 'utf8').match(/(?<=['"])[a-z\d-]+(?=['"])/g) ??
+        [],
+    );
   const used = new Set(quoted);
   mkdirSync(dirname(USED_ICONS), { recursive: true });
-  writeFileSync(USED_ICONS, JSON.stringify(Object.fromEntries(Object.entries(all).filter(([name]) => used.has(name)))));
+  writeFileSync(
+    USED_ICONS,
+    JSON.stringify(Object.fromEntries(Object.entries(all).filter(([name]) => used.has(name)))),
+  );
 }
 
 writeUsedIcons();
@@ -24,6 +31,7 @@ exports.resolveLighter = (context, request, platform) => {
     return { type: 'empty' };
   }
   // In development the whole table stays, so that a new icon needs no restart.
-  if (request.endsWith(ICON_TABLE) && !context.dev) return { type: 'sourceFile', filePath: USED_ICONS };
+  if (request.endsWith(ICON_TABLE) && !context.dev)
+    return { type: 'sourceFile', filePath: USED_ICONS };
   return context.resolveRequest(context, request, platform);
 };

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { queryClient } from '../src/api/queryClient';
 import { ToastHost } from '../src/components/common/ToastHost';
@@ -51,4 +51,15 @@ export async function renderScreen(element, { language = 'en', provider = {}, pa
       <ToastHost />
     </QueryClientProvider>,
   );
+}
+
+/** Taps the control with this label once it is there, and lets what follows settle. */
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+export async function typeInto(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(field, text));
 }

@@ -50,7 +50,10 @@ describe('an expired token', () => {
 
   test('signs out and wipes the cache when the refresh is refused', async () => {
     queryClient.setQueryData(['wallet'], { available: 100 });
-    serve({ 'GET /wallet': onlyFresh, 'POST /auth/refresh': failWith(refusal(401, 'unauthenticated')) });
+    serve({
+      'GET /wallet': onlyFresh,
+      'POST /auth/refresh': failWith(refusal(401, 'unauthenticated')),
+    });
     await expect(http.get('/wallet')).rejects.toMatchObject({ status: 401 });
     expect([currentSession(), await tokenVault.read()]).toEqual([null, null]);
     expect(queryClient.getQueryData(['wallet'])).toBeUndefined();
@@ -84,13 +87,25 @@ describe('an expired token', () => {
 test('a refusal keeps its code, message and fields, asked for in the chosen language', async () => {
   useSettingsStore.setState({ language: 'ar' });
   const fields = { amount: 'كبير' };
-  const calls = serve({ 'POST /settlements': failWith(refusal(422, 'invalid', 'خطأ', { fields })) });
-  await expect(http.post('/settlements')).rejects.toMatchObject({ status: 422, code: 'invalid', message: 'خطأ', fields });
+  const calls = serve({
+    'POST /settlements': failWith(refusal(422, 'invalid', 'خطأ', { fields })),
+  });
+  await expect(http.post('/settlements')).rejects.toMatchObject({
+    status: 422,
+    code: 'invalid',
+    message: 'خطأ',
+    fields,
+  });
   expect(calls[0].headers['Accept-Language']).toBe('ar');
 });
 
 test('a retry after a lost reply reuses its key, and the next request gets a new one', async () => {
-  const outcomes = [failWith(NO_REPLY), failWith(refusal(429, 'too_fast')), () => 'made', () => 'made'];
+  const outcomes = [
+    failWith(NO_REPLY),
+    failWith(refusal(429, 'too_fast')),
+    () => 'made',
+    () => 'made',
+  ];
   const calls = serve({ 'POST /settlements': () => outcomes.shift()() });
   while (outcomes.length > 0) await postOnce('/settlements', { amount: 8000 }).catch(() => {});
   const [lost, limited, retried, next] = calls.map(({ headers }) => headers['Idempotency-Key']);

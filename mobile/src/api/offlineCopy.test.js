@@ -29,13 +29,25 @@ afterEach(() => {
 
 test('a list comes back after a restart, also when its last refresh failed', async () => {
   queryClient.setQueryData(['reviews'], ['lovely']);
-  await queryClient.prefetchQuery({ queryKey: ['reviews'], staleTime: 0, queryFn: () => Promise.reject(new Error('down')) });
+  await queryClient.prefetchQuery({
+    queryKey: ['reviews'],
+    staleTime: 0,
+    queryFn: () => Promise.reject(new Error('down')),
+  });
   await restartAs('mine');
-  expect(queryClient.getQueryState(['reviews'])).toMatchObject({ data: ['lovely'], status: 'success', isInvalidated: true });
+  expect(queryClient.getQueryState(['reviews'])).toMatchObject({
+    data: ['lovely'],
+    status: 'success',
+    isInvalidated: true,
+  });
 });
 
 test('a query that opts out is never written', async () => {
-  await queryClient.prefetchQuery({ queryKey: ['booking'], queryFn: () => 'peanuts', meta: { persist: false } });
+  await queryClient.prefetchQuery({
+    queryKey: ['booking'],
+    queryFn: () => 'peanuts',
+    meta: { persist: false },
+  });
   queryClient.setQueryData(['reviews'], ['lovely']);
   await settle();
   expect(await stored()).toContain('lovely');

@@ -18,8 +18,8 @@ export const queryClient = new QueryClient({
   },
 });
 
-onlineManager.setEventListener((setOnline) =>
-  useConnectionStore.subscribe(({ online }) => setOnline(online)),
-);
+// Online means that our server answers, which the browser's own events do not know.
+onlineManager.setEventListener(() => {});
+useConnectionStore.subscribe(({ online }) => onlineManager.setOnline(online));
 
 wipeAtSignOut(() => queryClient.clear());

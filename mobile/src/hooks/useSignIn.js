@@ -1,4 +1,4 @@
-import { MINUTE } from '@childcare/rules/durations';
+import { SECOND } from '@childcare/rules/durations';
 import { useState } from 'react';
 
 import { requestCode, verifyCode } from '../api/auth';
@@ -13,8 +13,8 @@ export function useSignIn() {
   async function sendCode(target) {
     // Coming back to the same phone within the minute, the code already sent is still the one.
     if (sent?.target !== target || serverNow() >= sent.resendAt) {
-      await requestCode(target);
-      setSent({ target, resendAt: serverNow() + MINUTE });
+      const { resendAfterSeconds } = await requestCode(target);
+      setSent({ target, resendAt: serverNow() + resendAfterSeconds * SECOND });
     }
     setEditing(false);
   }

@@ -8,7 +8,14 @@ import { Text } from './Text';
 
 function Visits({ readPage }) {
   const query = usePagedQuery({ queryKey: ['visits'], readPage });
-  return <PagedList query={query} dayOf={(visit) => visit.at} renderItem={(visit) => <Text>{visit.id}</Text>} empty={{ icon: 'inbox', message: 'No visits yet' }} />;
+  return (
+    <PagedList
+      query={query}
+      dayOf={(visit) => visit.at}
+      renderItem={(visit) => <Text>{visit.id}</Text>}
+      empty={{ icon: 'inbox', message: 'No visits yet' }}
+    />
+  );
 }
 
 const NOTHING = { items: [], nextCursor: null };
@@ -18,7 +25,10 @@ test("it loads on, lists a repeated row once, and groups by the provider's day",
     id: `visit ${index}`,
     at: `2020-02-0${index < 2 ? 2 : 1}T${time}:00Z`,
   }));
-  const pages = { first: { items: [late, early], nextCursor: 'next' }, next: { items: [early, before], nextCursor: null } };
+  const pages = {
+    first: { items: [late, early], nextCursor: 'next' },
+    next: { items: [early, before], nextCursor: null },
+  };
   await renderScreen(<Visits readPage={async (cursor = 'first') => pages[cursor]} />);
   await screen.findByText('visit 2');
   const shown = screen.getAllByText(/visit|2020/).map(({ children }) => children[0]);
@@ -26,7 +36,10 @@ test("it loads on, lists a repeated row once, and groups by the provider's day",
 });
 
 test('a failure is not shown as an empty list, and Retry recovers', async () => {
-  const readPage = jest.fn().mockRejectedValueOnce(new Error('It broke')).mockResolvedValue(NOTHING);
+  const readPage = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('It broke'))
+    .mockResolvedValue(NOTHING);
   await renderScreen(<Visits readPage={readPage} />);
   await screen.findByText('It broke');
   expect(screen.queryByText('No visits yet')).toBeNull();

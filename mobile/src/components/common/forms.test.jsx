@@ -1,9 +1,9 @@
 import { typedAmount } from '@childcare/rules/inputs/fields';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useFormState } from 'react-hook-form';
 import * as z from 'zod';
 
-import { renderScreen } from '../../../test/render';
+import { press, renderScreen, typeInto } from '../../../test/render';
 import { useInputForm } from '../../hooks/useInputForm';
 import { navigationRef } from '../../services/navigator';
 import { AmountField } from './AmountField';
@@ -28,12 +28,11 @@ function PriceForm({ navigation, onSave }) {
   );
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const route = () => navigationRef.getCurrentRoute().name;
 
 async function typePrice(text, onSave) {
   await renderScreen(<PriceForm onSave={onSave} />);
-  await act(async () => fireEvent.changeText(screen.getByLabelText('Price'), text));
+  await typeInto('Price', text);
 }
 
 test('an amount in Arabic digits is saved in minor units, and the screen closes unasked', async () => {
@@ -45,7 +44,9 @@ test('an amount in Arabic digits is saved in minor units, and the screen closes 
 });
 
 test('a refusal is shown whether or not it names a field of the form, and loses nothing', async () => {
-  await typePrice('80', () => Promise.reject({ fields: { price: 'Too dear', currency: 'Locked' } }));
+  await typePrice('80', () =>
+    Promise.reject({ fields: { price: 'Too dear', currency: 'Locked' } }),
+  );
   await press('Save');
   expect(await screen.findByText('Too dear')).toBeOnTheScreen();
   expect(screen.getByText('Locked')).toBeOnTheScreen();

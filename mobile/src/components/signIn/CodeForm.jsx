@@ -37,10 +37,7 @@ export function CodeForm({ target, resendAt, onSubmit, onResend, onChangeTarget 
       showToast(t('signIn.resent'));
     },
   });
-  const send = ({ code }) =>
-    onSubmit(code).catch((error) => {
-      throw error.status === 422 ? { fields: { code: error.fields.code ?? error.message } } : error;
-    });
+  const send = ({ code }) => onSubmit(code);
 
   return (
     <Card className="gap-4">

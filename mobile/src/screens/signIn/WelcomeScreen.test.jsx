@@ -1,26 +1,29 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { NO_REPLY, refusal, serve } from '../../../test/memoryServer';
-import { renderScreen } from '../../../test/render';
+import { press, renderScreen, typeInto } from '../../../test/render';
 import { noteServerTime, useClockStore } from '../../stores/clock';
 import { currentSession } from '../../stores/session';
 import WelcomeScreen from './WelcomeScreen';
 
 const ROUTES = {
-  'POST /auth/otp/request': {},
+  'POST /auth/otp/request': { resendAfterSeconds: 60 },
   'POST /auth/otp/verify': ({ body }) => {
-    if (body.code !== '123456') throw refusal(422, 'wrong_code', 'That code is not right');
+    if (body.code !== '123456')
+      throw refusal(422, 'invalid_input', 'Check the fields', {
+        fields: { code: 'That code is not right' },
+      });
     return { accessToken: 'access', refreshToken: 'refresh', isNew: true };
   },
 };
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const typeCode = async (code) => fireEvent.changeText(await screen.findByLabelText('Sign-in code'), code);
-const signedIn = () => waitFor(() => expect(currentSession()).toMatchObject({ accessToken: 'access' }));
+const typeCode = (code) => typeInto('Sign-in code', code);
+const signedIn = () =>
+  waitFor(() => expect(currentSession()).toMatchObject({ accessToken: 'access' }));
 
 async function askForCode(contact) {
   await renderScreen(<WelcomeScreen />, { provider: null });
-  fireEvent.changeText(screen.getByLabelText('Phone number or e-mail'), contact);
+  await typeInto('Phone number or e-mail', contact);
   await press('Send code');
 }
 
@@ -28,13 +31,20 @@ afterEach(() => act(() => useClockStore.setState({ offset: 0 })));
 
 test.each([
   ['050 123 4567', { phone: '050 123 4567' }, '١٢٣ ٤٥٦'],
-  [' nanny@example.com ', { email: 'nanny@example.com' }, 'Your code is 123456. It lasts 5 minutes.'],
+  [
+    ' nanny@example.com ',
+    { email: 'nanny@example.com' },
+    'Your code is 123456. It lasts 5 minutes.',
+  ],
 ])('%s signs in with a code as people type or paste it', async (contact, body, code) => {
   const calls = serve(ROUTES);
   await askForCode(contact);
   await typeCode(code);
   await signedIn();
-  expect(calls.map((call) => call.body)).toEqual([body, { target: contact.trim(), code: '123456' }]);
+  expect(calls.map((call) => call.body)).toEqual([
+    body,
+    { target: contact.trim(), code: '123456' },
+  ]);
 });
 
 test('a wrong code is refused inline, and typing on starts a new one', async () => {
@@ -54,7 +64,7 @@ test('a slow call shows a spinner, and can be tried again when it fails', async 
   await askForCode('0501234567');
   await screen.findByRole('button', { name: 'Send code', busy: true });
   await waitFor(() => expect(giveUp).toBeDefined());
-  giveUp(NO_REPLY);
+  await act(async () => giveUp(NO_REPLY));
   await screen.findByText(/could not reach the server/);
   serve(ROUTES);
   await press('Send code');
