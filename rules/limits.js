@@ -22,6 +22,7 @@ export const MAX_COUNT = {
   childrenPerParent: 30,
   childrenPerBooking: 10,
   bookingsAtOnce: 100,
+  storyAudience: 1000,
   page: 100,
 };
 

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 
 import { toMoneyText } from '#rules/money';
+import files from '#rules/text/files';
 import problems from '#rules/text/problems';
 import reasons from '#rules/text/reasons';
 import accounts from './accounts.js';
@@ -10,7 +11,7 @@ import media from './media.js';
 
 export const LANGUAGES = ['en', 'ar'];
 
-export const CATALOGUES = [problems, reasons, general, accounts, bookings, media];
+export const CATALOGUES = [files, problems, reasons, general, accounts, bookings, media];
 
 const i18n = i18next.createInstance();
 await i18n.init({ lng: 'en', interpolation: { escapeValue: false } });

@@ -2,15 +2,17 @@ import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expireRequests } from '../controllers/bookings/expiry.js';
+import { purgeMedia } from '../controllers/media/purge.js';
 import { purgeOutdated } from '../controllers/purge.js';
 import { finishTexts, sendTexts } from '../controllers/texts/sendTexts.js';
+import { purgeStories } from '../controllers/stories/purge.js';
 import { log } from '../utils/log.js';
 
 const PAUSE = 2000;
 
 // Each finds its work by an indexed due date, and is safe on several processes at once.
 // One that resolves to true may have more to do, and runs again without a pause.
-const JOBS = [sendTexts, expireRequests, purgeOutdated];
+const JOBS = [sendTexts, expireRequests, purgeOutdated, purgeMedia, purgeStories];
 
 async function repeat(job, signal) {
   while (!signal.aborted) {

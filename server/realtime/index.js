@@ -10,6 +10,7 @@ import { presentNotification } from '../controllers/notifications/inbox.js';
 import { followEvents } from '../database/eventFeed.js';
 import { LANGUAGES, translatorFor } from '../i18n/index.js';
 import { describeFailure } from '../middleware/errors.js';
+import { serveChat } from './chat.js';
 
 const MAX_PAYLOAD_BYTES = 64 * 1024;
 
@@ -33,6 +34,7 @@ function admitSocket(socket, next) {
 function welcomeSocket(socket) {
   const { actor } = socket.data;
   socket.join(actor.id);
+  serveChat(socket);
   const expiry = setTimeout(() => socket.disconnect(true), actor.until - Date.now());
   socket.on('disconnect', () => clearTimeout(expiry));
 }

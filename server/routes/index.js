@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { checkHealth } from '../controllers/health.js';
 import { authRoutes } from './auth.js';
 import { bookingRoutes } from './bookings.js';
+import { chatRoutes } from './chat.js';
 import { mediaRoutes } from './media.js';
 import { notificationRoutes } from './notifications.js';
 import { describeApi } from './openApi.js';
@@ -10,13 +11,16 @@ import { operatorRoutes } from './operator.js';
 import { parentRoutes } from './parent.js';
 import { profileRoutes } from './profile.js';
 import { flag, text } from './replies/common.js';
+import { storyRoutes } from './stories.js';
 
 let apiDocument;
 
 export const ROUTES = [
   ...bookingRoutes,
   ...notificationRoutes,
+  ...chatRoutes,
   ...mediaRoutes,
+  ...storyRoutes,
   ...authRoutes,
   ...profileRoutes,
   ...parentRoutes,

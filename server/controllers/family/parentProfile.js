@@ -1,4 +1,5 @@
 import { Booking } from '../../models/Booking.js';
+import { Conversation } from '../../models/Conversation.js';
 import { Parent } from '../../models/Parent.js';
 import { found, Refusal } from '../../utils/Refusal.js';
 import { replacePhoto } from '../media/attachments.js';
@@ -35,6 +36,8 @@ export const saveParentProfile = (actor, { displayName, photoUrl }) =>
       { $set: shown, $setOnInsert: { inbox: emptyInbox(), createdAt: unit.now } },
       { upsert: true },
     );
-    unit.update(Booking, { parentId: actor.id }, { $set: { parent: shown } }, { many: true });
+    for (const model of [Booking, Conversation]) {
+unit.update(model, { parentId: actor.id }, { $set: { parent: shown } }, { many: true });
+}
     return presentParent({ _id: actor.id, ...shown });
   });

@@ -1,8 +1,5 @@
-import { DAY } from '#rules/durations';
 import { Media } from '../../models/Media.js';
 import { fieldRefusal } from '../../utils/Refusal.js';
-
-export const UNATTACHED_KEPT_FOR = DAY;
 
 export const mediaUrlOf = (id) => `/media/${id}`;
 const mediaIdOf = (url) => /^\/media\/(\w+)$/.exec(url)?.[1] ?? '';

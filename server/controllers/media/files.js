@@ -1,49 +1,59 @@
-import { Readable } from 'node:stream';
+import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
-import { fileTypeFromBuffer } from 'file-type';
-import mongoose from 'mongoose';
-import sharp from 'sharp';
+import { DAY } from '#rules/durations';
+import { Media, mediaBytes } from '../../models/Media.js';
+import { fieldRefusal, found, Refusal } from '../../utils/Refusal.js';
+import { readToken, signToken } from '../auth/tokens.js';
+import { mediaUrlOf } from './attachments.js';
+import { inspectUpload } from './inspect.js';
 
-import { connection } from '../../database/connection.js';
-import { Media } from '../../models/Media.js';
-import { fieldRefusal, found } from '../../utils/Refusal.js';
-import { mediaUrlOf, UNATTACHED_KEPT_FOR } from './attachments.js';
+const UNATTACHED = { keptFor: DAY, files: 500, bytes: 200 * 2 ** 20 };
 
-const bucket = () => new mongoose.mongo.GridFSBucket(connection.db);
-
-async function prepare(bytes) {
-  const { mime = '' } = (await fileTypeFromBuffer(bytes)) ?? {};
-  if (mime === 'application/pdf') return { kind: 'pdf', mime, bytes };
-  if (mime.startsWith('image/hei')) throw fieldRefusal('file', 'file_heic');
-  if (!mime.startsWith('image/')) throw fieldRefusal('file', 'file_type');
-  const upright = await sharp(bytes)
-    .rotate()
-    .jpeg()
-    .toBuffer()
-    .catch(() => Promise.reject(fieldRefusal('file', 'file_damaged')));
-  return { kind: 'image', mime: 'image/jpeg', bytes: upright };
+/** Counted after the new row is written, so that parallel uploads see each other. */
+async function checkAllowance({ _id, ownerId }) {
+  const held = await Media.find({ ownerId, purgeAt: { $gt: new Date() } }, 'size').lean();
+  const bytes = held.reduce((sum, { size }) => sum + size, 0);
+  if (held.length <= UNATTACHED.files && bytes <= UNATTACHED.bytes) return;
+  await Media.deleteOne({ _id });
+  throw new Refusal(409, 'too_many_uploads');
 }
 
 export async function storeUpload(actor, { file }) {
   if (!file) throw fieldRefusal('file', 'file_missing');
-  const { kind, mime, bytes } = await prepare(file.buffer);
-  const purgeAt = Date.now() + UNATTACHED_KEPT_FOR;
-  const { id } = await Media.create({ ownerId: actor.id, kind, mime, size: bytes.length, purgeAt });
-  await pipeline(Readable.from([bytes]), bucket().openUploadStream(id, { id }));
-  return { url: mediaUrlOf(id) };
+  const { path, ...facts } = await inspectUpload(file);
+  // The row comes first, so that the purge finds the bytes of an upload that a crash cut short.
+  const purgeAt = Date.now() + UNATTACHED.keptFor;
+  const media = await Media.create({ ...facts, ownerId: actor.id, purgeAt });
+  await checkAllowance(media);
+  await pipeline(createReadStream(path), mediaBytes().openUploadStream(media.id, { id: media.id }));
+  return { url: mediaUrlOf(media.id), kind: media.kind };
 }
 
-const mayRead = (actor, { ownerId, uses }) =>
-  ownerId === actor.id ||
-  uses.some(
-    ({ readers, until }) =>
-      !(until && until <= Date.now()) &&
-      [actor.id, actor.role, 'anyone'].some((reader) => readers.includes(reader)),
-  );
+function mayRead(reader, { ownerId, uses, purgeAt }) {
+  const isAhead = (moment) => !moment || moment > Date.now();
+  if (ownerId === reader.id) return isAhead(purgeAt);
+  const names = [reader.id, reader.role, 'anyone'];
+  return uses.some((use) => isAhead(use.until) && names.some((name) => use.readers.includes(name)));
+}
 
-export async function openMedia(actor, { id }) {
+/** The Media, with `open({start, end})`, a stream of those bytes, both included. */
+export async function openMedia(reader, { id }) {
   const media = await Media.findById(id).lean();
-  found(media && mayRead(actor, media));
-  return { ...media, open: () => bucket().openDownloadStream(id) };
+  found(media && mayRead(reader, media));
+  const open = ({ start, end }) => mediaBytes().openDownloadStream(id, { start, end: end + 1 });
+  return { ...media, open };
+}
+
+export async function signLink(actor, { id }) {
+  await openMedia(actor, { id });
+  const token = signToken('link', { file: id, reader: { id: actor.id, role: actor.role } });
+  return { url: `${mediaUrlOf(id)}/signed?token=${token}` };
+}
+
+/** A link reads as the account that asked for it, so it ends with that account's right to read. */
+export function openByLink(actor, { id, token }) {
+  const claims = readToken('link', token);
+  if (claims?.file !== id) throw new Refusal(401, 'link_expired');
+  return openMedia(claims.reader, { id });
 }

@@ -2,13 +2,12 @@ import * as z from 'zod';
 
 import { BOOKING_STATUSES } from '#rules/bookingStates';
 import { SERVICE_UNITS } from '#rules/pricing';
-import { count, day, flag, id, moment, money, named, text } from './common.js';
+import { count, day, flag, id, moment, money, named, person, text } from './common.js';
 import { careNoteFields, hoursReply, providerReply } from './profiles.js';
 
 const status = z.enum(BOOKING_STATUSES);
 const span = z.object({ start: moment, end: moment });
 const namedBookings = z.array(span.extend({ id, parentName: text }));
-const person = z.object({ id, displayName: text, photoUrl: text.nullable() });
 const child = z.object({ id, name: text, ageMonths: count });
 
 export const quoteReply = named('Quote', {

@@ -7,6 +7,7 @@ export const count = z.int();
 export const money = z.int().meta({ description: 'Minor units' });
 export const moment = z.iso.datetime();
 export const day = z.iso.date();
+export const person = z.object({ id, displayName: text, photoUrl: text.nullable() });
 
 /** A reply that the OpenAPI document lists under its own name. */
 export const named = (name, fields) => z.object(fields).meta({ id: name });

@@ -6,3 +6,4 @@ export * from './fixtures.js';
 export * from './http.js';
 export * from './server.js';
 export * from './socket.js';
+export * from './videos.js';
