@@ -11,7 +11,8 @@ import { fieldRefusal, Refusal } from '../utils/Refusal.js';
 const ENVELOPE_BYTES = 64 * 1024;
 const LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1024 };
 
-const tooLarge = () => new Refusal(413, 'file_too_large', { values: { limit: MAX_FILE_MEGABYTES } });
+const tooLarge = () =>
+  new Refusal(413, 'file_too_large', { values: { limit: MAX_FILE_MEGABYTES } });
 
 /** Spools the field `file` to a private folder that lasts as long as the call. */
 export async function receiveUpload(req, res, next) {

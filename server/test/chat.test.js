@@ -127,7 +127,11 @@ test('two processes number messages without gaps or doubles', async () => {
 test('reading lowers the counts, marks the notifications and tells the sender', async () => {
   const { provider, parent, conversationId, path, say, history } = await newChat();
   const second = await newChat(provider);
-  const [first, , last] = [await say(parent, 'a'), await say(provider, 'b'), await say(parent, 'c')];
+  const [first, , last] = [
+    await say(parent, 'a'),
+    await say(provider, 'b'),
+    await say(parent, 'c'),
+  ];
   const elsewhere = await second.say(second.parent, 'd');
   const [reader, sender] = [await provider.connect(), await parent.connect()];
   const counts = async () => {
@@ -144,7 +148,10 @@ test('reading lowers the counts, marks the notifications and tells the sender', 
 
   for (const { id } of [last, last, first]) await ok(provider.post(`${path}/read`, { upToId: id }));
   assert.deepEqual(await counts(), [0, 1, 3]);
-  assert.deepEqual((await history()).map(({ read }) => read), [true, false, true]);
+  assert.deepEqual(
+    (await history()).map(({ read }) => read),
+    [true, false, true],
+  );
   await refused(provider.post(`${path}/read`, { upToId: elsewhere.id }), 404);
 });
 

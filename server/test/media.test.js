@@ -152,12 +152,17 @@ test('byte ranges are exact, also across chunks', async () => {
 });
 
 test('each kind of file is read by those it is meant for, directly or by link', async () => {
-  const [parent, otherParent] = [await parentWithChildren(server), await parentWithChildren(server)];
+  const [parent, otherParent] = [
+    await parentWithChildren(server),
+    await parentWithChildren(server),
+  ];
   const rival = await signIn(server);
   const people = { provider, parent, otherParent, rival, staff: await operator(server) };
   const { id, conversationId } = await acceptedBooking(parent, provider);
   await acceptedBooking(otherParent, provider, { start: server.clock.fromNow(300 * MINUTE) });
-  const [loose, imageUrl, mediaUrl] = await Promise.all([provider, parent, provider].map((who) => upload(who)));
+  const [loose, imageUrl, mediaUrl] = await Promise.all(
+    [provider, parent, provider].map((who) => upload(who)),
+  );
   await ok(parent.post(`/conversations/${conversationId}/messages`, { clientId: 'a', imageUrl }));
   await ok(provider.post('/stories', { mediaUrl, audienceBookingIds: [id] }));
 

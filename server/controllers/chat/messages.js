@@ -1,11 +1,10 @@
 import { Conversation } from '../../models/Conversation.js';
 import { Message, UNREAD_MESSAGES } from '../../models/Message.js';
-import { Notification } from '../../models/Notification.js';
 import { Provider } from '../../models/Provider.js';
 import { newId } from '../../utils/ids.js';
 import { found, Refusal } from '../../utils/Refusal.js';
 import { attachMedia } from '../media/attachments.js';
-import { markReadWithin } from '../notifications/inbox.js';
+import { markReadWhere } from '../notifications/markRead.js';
 import { notify } from '../notifications/notify.js';
 import { presentPage, readPage, withId } from '../support/paging.js';
 import {
@@ -110,10 +109,5 @@ export const markMessagesRead = (actor, { id, upToId }) =>
     changeUnread(unit, conversation, actor.role, -modifiedCount);
     const mark = { conversationId: id, upToId, upToSeq: seq, readerRole: actor.role };
     tellBoth(unit, conversation, 'message:read', mark);
-    const ids = await Notification.collection.distinct(
-      '_id',
-      { recipientId: actor.id, refId: id, read: false, 'params.messageSeq': { $lte: seq } },
-      { session },
-    );
-    await markReadWithin(unit, { ids });
+    await markReadWhere(unit, { refId: id, 'params.messageSeq': { $lte: seq } });
   });

@@ -6,7 +6,10 @@ export function openConversation(unit, booking) {
   unit.update(
     Conversation,
     { _id: conversationIdOf(booking) },
-    { $setOnInsert: { providerId, parentId, parent, activeAt: unit.now, ...noMessages() }, $max: { lastBookingEnd: end } },
+    {
+      $setOnInsert: { providerId, parentId, parent, activeAt: unit.now, ...noMessages() },
+      $max: { lastBookingEnd: end },
+    },
     { upsert: true },
   );
 }

@@ -37,7 +37,7 @@ export const saveParentProfile = (actor, { displayName, photoUrl }) =>
       { upsert: true },
     );
     for (const model of [Booking, Conversation]) {
-unit.update(model, { parentId: actor.id }, { $set: { parent: shown } }, { many: true });
-}
+      unit.update(model, { parentId: actor.id }, { $set: { parent: shown } }, { many: true });
+    }
     return presentParent({ _id: actor.id, ...shown });
   });

@@ -61,9 +61,9 @@ async function checkPdf(file) {
 async function checkVideo(file) {
   const { default: createReader } = await import('mediainfo.js');
   const reader = await createReader();
-  const { media } = await withFile(file.path, (read) => reader.analyzeData(file.size, read)).finally(
-    () => reader.close(),
-  );
+  const { media } = await withFile(file.path, (read) =>
+    reader.analyzeData(file.size, read),
+  ).finally(() => reader.close());
   const tracks = media?.track ?? [];
   const isCutShort = tracks.some((track) => track.extra?.IsTruncated === 'Yes');
   if (isCutShort || tracks.length < 2) throw refusal('video_damaged');
