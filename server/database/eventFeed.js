@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { log } from '../utils/log.js';
-import { connection, isDatabaseOutage } from './connection.js';
+import { connection } from './connection.js';
 import { OUTBOX } from './unitOfWork.js';
 
 const RETRY_AFTER = 250;
+// InvalidResumeToken, ChangeStreamFatalError, ChangeStreamHistoryLost.
+const PLACE_LOST = [260, 280, 286];
 const INSERTS = [{ $match: { operationType: 'insert' } }, { $project: { fullDocument: 1 } }];
 
 const currentPosition = async () => ({
@@ -27,6 +29,15 @@ export async function followEvents({ onEvent, onFreshStart }) {
     position = here;
   }
 
+  // An event that cannot be delivered would otherwise end the stream, and the rest of its commit.
+  function pass(event) {
+    try {
+      onEvent(event);
+    } catch (error) {
+      log.error({ err: error, event: event.name }, 'An event could not be delivered');
+    }
+  }
+
   // Mongoose's own watch() does not survive a restart of the database.
   async function follow() {
     while (!stopped) {
@@ -34,11 +45,11 @@ export async function followEvents({ onEvent, onFreshStart }) {
         if (!position) await startFresh();
         stream = connection.db.collection(OUTBOX).watch(INSERTS, position);
         stream.on('resumeTokenChanged', (token) => (position = { startAfter: token }));
-        for await (const { fullDocument } of stream) fullDocument.events.forEach(onEvent);
+        for await (const { fullDocument } of stream) fullDocument.events.forEach(pass);
       } catch (error) {
         if (stopped) return;
         log.warn({ err: error }, 'The event feed was interrupted');
-        if (!isDatabaseOutage(error)) position = null;
+        if (PLACE_LOST.includes(error.code)) position = null;
       }
       await sleep(RETRY_AFTER);
     }

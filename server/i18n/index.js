@@ -8,10 +8,20 @@ import accounts from './accounts.js';
 import bookings from './bookings.js';
 import general from './general.js';
 import media from './media.js';
+import notifications from './notifications.js';
 
 export const LANGUAGES = ['en', 'ar'];
 
-export const CATALOGUES = [files, problems, reasons, general, accounts, bookings, media];
+export const CATALOGUES = [
+  files,
+  problems,
+  reasons,
+  general,
+  accounts,
+  bookings,
+  notifications,
+  media,
+];
 
 const i18n = i18next.createInstance();
 await i18n.init({ lng: 'en', interpolation: { escapeValue: false } });
@@ -35,6 +45,9 @@ i18n.services.formatter.add('moment', (instant, language, { timeZone }) => {
   return momentFormats.get(key).format(instant);
 });
 i18n.services.formatter.add('money', (amount, _, { currency }) => toMoneyText(amount, currency));
+
+export const formatValue = (format, value, language, values) =>
+  i18n.services.formatter.format(value, format, language, values);
 
 const translators = new Map(LANGUAGES.map((language) => [language, i18n.getFixedT(language)]));
 

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { expireRequests } from '../controllers/bookings/expiry.js';
 import { purgeMedia } from '../controllers/media/purge.js';
+import { queueFallbackTexts } from '../controllers/notifications/fallback.js';
 import { purgeOutdated } from '../controllers/purge.js';
 import { finishTexts, sendTexts } from '../controllers/texts/sendTexts.js';
 import { purgeStories } from '../controllers/stories/purge.js';
@@ -12,7 +13,14 @@ const PAUSE = 2000;
 
 // Each finds its work by an indexed due date, and is safe on several processes at once.
 // One that resolves to true may have more to do, and runs again without a pause.
-const JOBS = [sendTexts, expireRequests, purgeOutdated, purgeMedia, purgeStories];
+const JOBS = [
+  sendTexts,
+  queueFallbackTexts,
+  expireRequests,
+  purgeOutdated,
+  purgeMedia,
+  purgeStories,
+];
 
 async function repeat(job, signal) {
   while (!signal.aborted) {

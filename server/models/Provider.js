@@ -1,4 +1,4 @@
-import { defineModel, listOf } from './defineModel.js';
+import { defineModel, listOf, Mixed } from './defineModel.js';
 
 const range = { start: String, end: String };
 
@@ -32,6 +32,9 @@ export const Provider = defineModel(
     stars: [Number],
     wallet: { available: Number, pending: Number },
     inbox: { seq: Number, unread: Number, seenSeq: Number },
+    // What the provider changed of the defaults in rules/alerts.js.
+    alerts: Mixed,
+    testTextAt: Date,
     unreadChats: Number,
     lockCount: Number,
     createdAt: Date,

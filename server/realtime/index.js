@@ -6,13 +6,16 @@ import {
   rememberRevoked,
 } from '../controllers/auth/revocations.js';
 import { identify } from '../controllers/auth/signIns.js';
-import { presentNotification } from '../controllers/notifications/inbox.js';
+import { presentNotification } from '../controllers/notifications/present.js';
+import { rememberLanguage } from '../controllers/notifications/settings.js';
 import { followEvents } from '../database/eventFeed.js';
 import { LANGUAGES, translatorFor } from '../i18n/index.js';
 import { describeFailure } from '../middleware/errors.js';
 import { serveChat } from './chat.js';
+import { log } from '../utils/log.js';
 
 const MAX_PAYLOAD_BYTES = 64 * 1024;
+const CHECK_TOKENS_EVERY = 1000;
 
 // Events that are worded or shaped for each reader; any other goes out as it was emitted.
 const PRESENTERS = { 'notification:new': presentNotification };
@@ -35,8 +38,15 @@ function welcomeSocket(socket) {
   const { actor } = socket.data;
   socket.join(actor.id);
   serveChat(socket);
-  const expiry = setTimeout(() => socket.disconnect(true), actor.until - Date.now());
-  socket.on('disconnect', () => clearTimeout(expiry));
+  if (socket.handshake.auth.language === actor.language) {
+    rememberLanguage(actor).catch((error) => log.warn({ err: error }, 'A language was not saved'));
+  }
+}
+
+/** Timers would miss a change of the clock, so each token is compared with `Date` instead. */
+function endIfExpired(socket) {
+  if (socket.data.actor.until <= Date.now()) socket.disconnect(true);
+  return socket.disconnected;
 }
 
 /** Serves Socket.IO on the HTTP server. Resolves to a function that stops it. */
@@ -55,6 +65,7 @@ export async function startRealtime(httpServer) {
   function deliver({ to, name, payload }) {
     if (name === DEVICES_REVOKED) rememberRevoked(payload.deviceIds);
     for (const socket of socketsOf(to)) {
+      if (endIfExpired(socket)) continue;
       const { actor } = socket.data;
       if (name !== DEVICES_REVOKED)
         socket.emit(name, PRESENTERS[name]?.(payload, actor) ?? payload);
@@ -72,7 +83,9 @@ export async function startRealtime(httpServer) {
       dropConnections();
     },
   });
+  const tokenCheck = setInterval(() => sockets.forEach(endIfExpired), CHECK_TOKENS_EVERY);
   return async () => {
+    clearInterval(tokenCheck);
     io.engine.close();
     await stopFeed();
   };

@@ -4,8 +4,7 @@ import { localDateOf } from '#rules/zones';
 import { conversationIdOf } from '../../models/Conversation.js';
 
 /** A preset in the reader's language, followed by any free text. */
-export function wordReason({ reasonCode, reason }, t) {
-  if (!reasonCode) return reason;
+function wordReason({ reasonCode, reason }, t) {
   return [t(`reasons.${reasonCode}`), reason].filter(Boolean).join(': ');
 }
 

@@ -1,20 +1,18 @@
 import { holdsPlace } from '#rules/bookingStates';
 import { Booking } from '../../models/Booking.js';
-import { notify } from '../notifications/notify.js';
+import { notify, recordOutcome } from '../notifications/notify.js';
 import { changesAfter } from './present.js';
 
 /** Tells both sides' devices, and stores a notification for whoever did not cause the change. */
 export async function announceBooking(unit, provider, booking) {
   const { _id, status, providerId, parentId, start, timeZone, total, currency } = booking;
-  const { by, reason, reasonCode } = booking.statusHistory.at(-1);
+  const { by, reasonCode } = booking.statusHistory.at(-1);
   const sides = [
     { id: providerId, role: 'provider', fromId: parentId, name: booking.parent.displayName },
     { id: parentId, role: 'parent', fromId: providerId, name: provider.displayName },
   ];
   const facts =
-    status === 'requested'
-      ? { total, currency, expiresAt: booking.expiresAt }
-      : { reason, reasonCode };
+    status === 'requested' ? { total, currency, expiresAt: booking.expiresAt } : { reasonCode };
 
   for (const { id, role, fromId, name } of sides) {
     unit.emit(id, 'booking:changed', { id: _id, status });
@@ -43,6 +41,7 @@ export async function applyTransition(unit, provider, booking, action, row) {
   unit.update(Booking, { _id: booking._id }, { $set: changes });
 
   const changed = { ...booking, ...changes };
+  if (booking.status === 'requested') recordOutcome(unit, changed);
   await announceBooking(unit, provider, changed);
   return changed;
 }

@@ -1,49 +1,69 @@
-import { Notification } from '../../models/Notification.js';
-import { wordReason } from '../bookings/present.js';
+import { AWAITING_TEXT, Notification, UNREAD } from '../../models/Notification.js';
 import { presentPage, readPage } from '../support/paging.js';
 import { transact } from '../support/transactions.js';
-import { INBOX_OWNERS } from './notify.js';
-
-/** A stored notification, worded for its reader. */
-export function presentNotification(notification, { role, t }) {
-  const { _id, recipientId, seq, kind, refId, textKey, params, read, createdAt } = notification;
-  const values = { ...params, reason: wordReason(params, t) };
-  return {
-    id: _id,
-    [`${role}Id`]: recipientId,
-    seq,
-    kind,
-    refId,
-    textKey,
-    title: t(`notices.${textKey}.title`, values),
-    body: t(`notices.${textKey}.body`, values).trim(),
-    read,
-    createdAt,
-  };
-}
+import { emptyInbox, INBOX_OWNERS } from './notify.js';
+import { presentNotification } from './present.js';
 
 export async function listNotifications(actor, query) {
-  const catchingUp = query.after !== undefined;
-  const filter = { recipientId: actor.id, ...(catchingUp && { seq: { $gt: query.after } }) };
+  const { after, unread } = query;
+  const catchingUp = after !== undefined;
+  const filter = {
+    recipientId: actor.id,
+    ...(catchingUp && { seq: { $gt: after } }),
+    ...(unread && { read: false }),
+  };
+  const order = {
+    by: 'seq',
+    unique: true,
+    ascending: catchingUp,
+    hint: unread ? UNREAD : undefined,
+  };
   const [page, owner] = await Promise.all([
-    readPage(Notification, filter, query, { by: 'seq', unique: true, ascending: catchingUp }),
-    INBOX_OWNERS[actor.role].findById(actor.id, 'inbox').lean(),
+    readPage(Notification, filter, query, order),
+    INBOX_OWNERS[actor.role].collection.findOne({ _id: actor.id }, { projection: { inbox: 1 } }),
   ]);
+  const inbox = owner?.inbox ?? emptyInbox();
   return {
     ...presentPage(page, (notification) => presentNotification(notification, actor)),
-    unreadCount: owner?.inbox.unread ?? 0,
+    unreadCount: inbox.unread,
+    seenSeq: inbox.seenSeq,
   };
 }
 
-export const markNotificationsRead = (actor, { ids, all }) =>
+/** Marks all as read, or those with `ids`, or those about the record `refId`. */
+export const markNotificationsRead = (actor, { ids, refId, all }) =>
   transact(actor, async (unit) => {
+    const { session } = unit;
+    const unread = { recipientId: actor.id, read: false };
+    const chosen = all
+      ? undefined
+      : await Notification.distinct(
+          '_id',
+          { ...unread, ...(ids ? { _id: ids } : { refId }) },
+          { session },
+        );
     const { modifiedCount } = await Notification.updateMany(
-      { recipientId: actor.id, read: false, ...(!all && { _id: ids }) },
+      { ...unread, ...(chosen && { _id: chosen }) },
       { read: true },
-      { session: unit.session },
+      { session },
     );
     if (modifiedCount === 0) return;
     const fewer = { $inc: { 'inbox.unread': -modifiedCount } };
     unit.update(INBOX_OWNERS[actor.role], { _id: actor.id }, fewer);
-    unit.emit(actor.id, 'notification:read', all ? { all } : { ids });
+    unit.emit(actor.id, 'notification:read', all ? { all } : { ids: chosen });
   });
+
+/** `seenSeq` never goes back, nor past the newest notification, which would silence later ones. */
+export async function markNotificationsSeen(actor, { upToSeq }) {
+  const seenSeq = { $max: ['$inbox.seenSeq', { $min: ['$inbox.seq', upToSeq] }] };
+  const owners = INBOX_OWNERS[actor.role].collection;
+  await Promise.all([
+    owners.updateOne({ _id: actor.id }, [{ $set: { 'inbox.seenSeq': seenSeq } }]),
+    // Spares the fallback's sweep a turn at the provider's lock.
+    Notification.collection.updateMany(
+      { recipientId: actor.id, textDueAt: { $exists: true }, seq: { $lte: upToSeq } },
+      { $unset: { textDueAt: true } },
+      { hint: AWAITING_TEXT },
+    ),
+  ]);
+}

@@ -1,24 +1,35 @@
+import { shouldAlert } from '#rules/alerts';
+import { SECOND } from '#rules/durations';
 import { Notification } from '../../models/Notification.js';
 import { Parent } from '../../models/Parent.js';
 import { Provider } from '../../models/Provider.js';
 
 export const INBOX_OWNERS = { provider: Provider, parent: Parent };
 
+export const TEXT_AFTER = 30 * SECOND;
+const WORTH_A_TEXT = ['booking_requested', 'booking_cancelled'];
+
 export const emptyInbox = () => ({ seq: 0, unread: 0, seenSeq: 0 });
 
 /**
  * Stores a notification with its cause and sends it to the recipient's devices. Raising `seq`
- * inside the transaction orders the recipient's notifications and leaves no gaps.
+ * inside the transaction orders the recipient's notifications and leaves no gaps. Its text shows
+ * on lock screens, so `params` hold nothing about a child and no message or reason as typed.
+ * `insist` alerts every device, whatever the settings.
  */
-export async function notify(unit, recipient, { kind, refId, textKey, params, fromId }) {
+export async function notify(unit, recipient, notice, { insist = false } = {}) {
+  const { kind, refId, textKey, params, fromId } = notice;
+  const { actor, now, session } = unit;
   const owner = await INBOX_OWNERS[recipient.role].collection.findOneAndUpdate(
     { _id: recipient.id, status: { $ne: 'deleted' } },
     { $inc: { 'inbox.seq': 1, 'inbox.unread': 1 } },
-    { session: unit.session, returnDocument: 'after', projection: { inbox: 1 } },
+    { session, returnDocument: 'after', projection: { inbox: 1, alerts: 1, timeZone: 1 } },
   );
   if (!owner) return;
 
+  const mayText = recipient.role === 'provider' && WORTH_A_TEXT.includes(textKey);
   const notification = unit.insert(Notification, {
+    ...(kind === 'request' && { _id: refId }),
     recipientId: recipient.id,
     seq: owner.inbox.seq,
     kind,
@@ -26,8 +37,15 @@ export async function notify(unit, recipient, { kind, refId, textKey, params, fr
     textKey,
     params,
     fromId,
+    ...(actor.id === recipient.id && !insist && { deviceId: actor.deviceId }),
+    alert: insist || shouldAlert(owner, notice, now),
+    ...(mayText && { textDueAt: new Date(+now + TEXT_AFTER) }),
     read: false,
-    createdAt: unit.now,
+    createdAt: now,
   });
   unit.emit(recipient.id, 'notification:new', notification);
 }
+
+/** Marks a request's notification with the status that it left `requested` for. */
+export const recordOutcome = (unit, { _id, status }) =>
+  unit.update(Notification, { _id }, { $set: { outcome: status }, $unset: { textDueAt: true } });

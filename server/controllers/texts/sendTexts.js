@@ -4,11 +4,15 @@ import { translatorFor } from '../../i18n/index.js';
 import { Account } from '../../models/Account.js';
 import { OutgoingText } from '../../models/OutgoingText.js';
 import { log } from '../../utils/log.js';
+import { composeFallbackText, UNSEEN } from '../notifications/fallback.js';
 
 const MOST_AT_ONCE = 200;
 // Well past the gateway's timeout, so only a process that died lets its claim run out.
 const CLAIM_FOR = 2 * MINUTE;
 const GIVE_UP_AFTER = 3 * DAY;
+
+// These texts are written afresh at each attempt, and dropped once there is nothing left to say.
+const COMPOSERS = { [UNSEEN]: composeFallbackText };
 
 const sending = new Map();
 
@@ -25,9 +29,11 @@ const claimNext = () =>
 async function send(row) {
   const account = await Account.findById(row.accountId).lean();
   if (!account || !canDeliverTo(account.target)) return;
+  const content = COMPOSERS[row.textKey] ? await COMPOSERS[row.textKey](row) : row;
+  if (!content) return;
 
   const word = (part) =>
-    translatorFor(account.language)(`texts.${row.textKey}.${part}`, { ...row.params });
+    translatorFor(account.language)(`texts.${content.textKey}.${part}`, { ...content.params });
   await deliverText({ target: account.target, subject: word('subject'), text: word('body') });
 }
 

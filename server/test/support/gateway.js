@@ -10,11 +10,11 @@ import { SMTPServer } from 'smtp-server';
  * `{to, text, subject?}`. Set `mode` to 'refuse' or 'hang' for an outage, and back to 'accept'.
  */
 export async function startGateway() {
-  const gateway = { texts: [], mode: 'accept' };
+  const gateway = { texts: [], mode: 'accept', hung: 0 };
 
   const sms = createServer(async (request, reply) => {
     const message = await json(request);
-    if (gateway.mode === 'hang') return;
+    if (gateway.mode === 'hang') return void (gateway.hung += 1);
     if (gateway.mode === 'accept') gateway.texts.push(message);
     reply.writeHead(gateway.mode === 'accept' ? 200 : 502).end();
   });
@@ -25,7 +25,7 @@ export async function startGateway() {
     closeTimeout: 1,
     async onData(stream, { envelope }, done) {
       const { subject, text } = await PostalMime.parse(await buffer(stream));
-      if (gateway.mode === 'hang') return;
+      if (gateway.mode === 'hang') return void (gateway.hung += 1);
       if (gateway.mode === 'refuse') return done(new Error('Refused'));
       gateway.texts.push({ to: envelope.rcptTo[0].address, subject, text: text.trimEnd() });
       done();
