@@ -9,3 +9,11 @@ export const readProfile = () =>
   });
 
 export const createProfile = (profile) => postOnce('/profile', profile);
+
+export const changeProfile = (changes) => http.patch('/profile', changes);
+
+export const submitProfile = () => postOnce('/profile/submit');
+
+export const readDeletionOutlook = () => http.get('/profile/deletion');
+
+export const deleteAccount = () => http.delete('/profile');

@@ -4,6 +4,10 @@ import reasons from '@childcare/rules/text/reasons';
 import common from './common';
 import formats from './formats';
 import onboarding from './onboarding';
+import profile from './profile';
+import reviews from './reviews';
+import services from './services';
+import settings from './settings';
 import signIn from './signIn';
 
 // prettier-ignore
@@ -13,5 +17,9 @@ export const CATALOGUES = [
   onboarding,
   problems,
   reasons,
+  profile,
+  reviews,
+  services,
+  settings,
   signIn,
 ];

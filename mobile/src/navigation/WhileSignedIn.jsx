@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
 
 import { useLiveConnection } from '../hooks/useLiveConnection';
+import { useProfileLive } from '../hooks/useProfileLive';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
 /** Mounted above every screen while a provider is signed in. Each area listens from here. */
 export function WhileSignedIn() {
   useLiveConnection();
+  useProfileLive();
 
   // Fetched now, every screen opens at once and also offline. One that fails is tried when opened.
   useEffect(() => {

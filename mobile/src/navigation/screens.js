@@ -33,4 +33,10 @@ export const STACK_SCREENS = [
   // Chat and stories
 
   // Profile and settings
+  screen('Profile', 'profile', () => import('../screens/profile/ProfileScreen')),
+  screen('EditProfile', 'profile/edit', () => import('../screens/profile/EditProfileScreen')),
+  screen('Qualification', 'profile/qualification/:id?', () => import('../screens/profile/QualificationScreen')),
+  screen('Services', 'services', () => import('../screens/profile/ServicesScreen')),
+  screen('Reviews', 'reviews', () => import('../screens/profile/ReviewsScreen')),
+  screen('Settings', 'settings', () => import('../screens/settings/SettingsScreen')),
 ];

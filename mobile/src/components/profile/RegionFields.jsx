@@ -8,7 +8,7 @@ import { TextField } from '../common/TextField';
 
 const WEEK_STARTS = [6, 7, 1];
 
-export function RegionFields({ control }) {
+export function RegionFields({ control, currencyLocked }) {
   const { t } = useTranslation();
   const format = useFormat();
   const days = WEEK_STARTS.map((value) => ({ value, label: format.weekday(value) }));
@@ -28,6 +28,7 @@ export function RegionFields({ control }) {
         ltr
         control={control}
         name="currency"
+        readOnly={currencyLocked}
         label={t('provider.currency')}
         hint={t('provider.currencyHint')}
         autoCapitalize="characters"

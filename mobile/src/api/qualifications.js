@@ -1,0 +1,3 @@
+import { collectionAt } from './collection';
+
+export const qualificationsApi = collectionAt('/qualifications');

@@ -1,0 +1,3 @@
+import { http } from './http';
+
+export const readReviews = (cursor) => http.get('/reviews', { params: { cursor } });

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { Stars } from './Stars';
+
+export function ReviewEntry({ review, onOpenBooking }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const reference = review.bookingId.slice(-6).toUpperCase();
+  return (
+    <Card padding="tight" className="gap-2">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={review.parentName} />
+        <View className="flex-1">
+          <Text variant="strong">{review.parentName}</Text>
+          <Text variant="small" color="muted">
+            {format.date(review.createdAt)}
+          </Text>
+        </View>
+        <Stars rating={review.rating} />
+      </View>
+      {review.text ? <Text>{review.text}</Text> : null}
+      <Button
+        compact
+        variant="link"
+        icon="calendar-check-outline"
+        className="-mx-3 -mb-2 self-start"
+        label={t('reviews.booking', { reference })}
+        onPress={onOpenBooking}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../common/Icon';
+
+export const RATINGS = [1, 2, 3, 4, 5];
+
+export function Stars({ rating }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('reviews.outOfFive', { rating })}
+      className="flex-row"
+    >
+      {RATINGS.map((star) => (
+        <Icon
+          key={star}
+          name={star <= Math.round(rating) ? 'star' : 'star-outline'}
+          size={18}
+          color="orange"
+        />
+      ))}
+    </View>
+  );
+}
