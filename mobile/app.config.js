@@ -6,14 +6,32 @@ module.exports = {
   slug: 'childcare-provider',
   scheme: 'childcare',
   version,
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: 'app.childcare.provider', supportsTablet: true },
   // A backup would carry the cached lists to another phone.
-  android: { package: 'app.childcare.provider', allowBackup: false },
-  web: { bundler: 'metro', output: 'single', themeColor: colors.navy },
+  android: {
+    package: 'app.childcare.provider',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/monochrome.png',
+      backgroundColor: colors.navy,
+    },
+  },
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    favicon: './assets/favicon.png',
+    themeColor: colors.navy,
+  },
   experiments: { reactCompiler: true, baseUrl: '/app' },
   plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', imageWidth: 240, backgroundColor: colors.navy },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',

@@ -1,0 +1,2 @@
+/** A phone has the app installed, so it starts without a connection anyway. */
+export async function keepAppShell() {}
