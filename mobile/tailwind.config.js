@@ -8,9 +8,9 @@ module.exports = {
     colors: { ...colors, transparent: 'transparent' },
     extend: {
       fontSize: {
-        title: ['30px', '38px'],
-        heading: ['24px', '32px'],
-        section: ['20px', '28px'],
+        title: ['30px', '44px'],
+        heading: ['24px', '34px'],
+        section: ['20px', '30px'],
         lead: ['17px', '24px'],
         body: ['15px', '22px'],
         small: ['13px', '19px'],

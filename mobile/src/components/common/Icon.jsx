@@ -3,7 +3,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useDirection } from '../../hooks/useDirection';
 import colors from '../../theme/colors.json';
 
-const POINTS_SIDEWAYS = /(^|-)(left|right|send|logout|reply)(-|$)/;
+const POINTS_SIDEWAYS = /(^|-)(left|right|send|logout|reply|half)(-|$)/;
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 
 /** Decoration: hidden from screen readers. Arrows and chevrons turn round in Arabic. */

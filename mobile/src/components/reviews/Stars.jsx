@@ -5,6 +5,11 @@ import { Icon } from '../common/Icon';
 
 export const RATINGS = [1, 2, 3, 4, 5];
 
+function starFor(share) {
+  if (share >= 0.75) return 'star';
+  return share >= 0.25 ? 'star-half-full' : 'star-outline';
+}
+
 export function Stars({ rating }) {
   const { t } = useTranslation();
   return (
@@ -15,12 +20,7 @@ export function Stars({ rating }) {
       className="flex-row"
     >
       {RATINGS.map((star) => (
-        <Icon
-          key={star}
-          name={star <= Math.round(rating) ? 'star' : 'star-outline'}
-          size={18}
-          color="orange"
-        />
+        <Icon key={star} name={starFor(rating - star + 1)} size={18} color="orange" />
       ))}
     </View>
   );
