@@ -1,4 +1,3 @@
-/* global self, caches */
 // The network always comes first, so an update is never held back. The page fills the cache.
 const { scope } = self.registration;
 
