@@ -1,3 +1,4 @@
 export * from '../../server/test/support/index.js';
 export * from './app.js';
 export { screenshot } from './page.js';
+export * from './signIn.js';
