@@ -1,3 +1,4 @@
+const permissions = require('./permissions.config');
 const colors = require('./src/theme/colors.json');
 const { version } = require('./package.json');
 
@@ -27,11 +28,21 @@ module.exports = {
     themeColor: colors.navy,
   },
   experiments: { reactCompiler: true, baseUrl: '/app' },
+  locales: { en: { ios: permissions.en }, ar: { ios: permissions.ar } },
   plugins: [
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 240, backgroundColor: colors.navy },
     ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: permissions.en.NSCameraUsageDescription,
+        microphonePermission: permissions.en.NSMicrophoneUsageDescription,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['expo-image-picker', { photosPermission: permissions.en.NSPhotoLibraryUsageDescription }],
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',

@@ -17,6 +17,8 @@ const LOCAL_SOURCES = ["'self'", 'blob:', 'data:'];
 const securityHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
+      // The web app decodes an iPhone's photos with WebAssembly.
+      scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
       imgSrc: LOCAL_SOURCES,
       mediaSrc: LOCAL_SOURCES,
       connectSrc: LOCAL_SOURCES,

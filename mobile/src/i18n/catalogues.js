@@ -1,8 +1,10 @@
+import files from '@childcare/rules/text/files';
 import problems from '@childcare/rules/text/problems';
 import reasons from '@childcare/rules/text/reasons';
 
 import common from './common';
 import formats from './formats';
+import media from './media';
 import onboarding from './onboarding';
 import profile from './profile';
 import reviews from './reviews';
@@ -13,7 +15,9 @@ import signIn from './signIn';
 // prettier-ignore
 export const CATALOGUES = [
   common,
+  files,
   formats,
+  media,
   onboarding,
   problems,
   reasons,

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
+import { StoredImage } from '../media/StoredImage';
 import { Text } from './Text';
 
 // One letter: two Arabic initials would join up and read as a word.
 const initialOf = (name) => [...name.trim()][0]?.toUpperCase();
 
-export function Avatar({ name = '', size = 44 }) {
+export function Avatar({ name = '', url, size = 44 }) {
   return (
     <View
       aria-hidden
@@ -21,6 +22,7 @@ export function Avatar({ name = '', size = 44 }) {
       >
         {initialOf(name)}
       </Text>
+      {url ? <StoredImage url={url} /> : null}
     </View>
   );
 }

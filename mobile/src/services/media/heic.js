@@ -1,0 +1,2 @@
+/** iOS and Android decode HEIC themselves. */
+export const makeHeicReadable = async (uri) => uri;
