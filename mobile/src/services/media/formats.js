@@ -10,6 +10,7 @@ const SIGNATURES = {
 };
 
 const textOf = (bytes) => String.fromCharCode(...bytes);
+const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** One of SIGNATURES, or nothing. */
 export const formatOf = (bytes) =>
@@ -32,14 +33,26 @@ function jpegHasEnd(bytes) {
 }
 
 function pngHasEnd(bytes) {
-  const chunks = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const chunks = viewOf(bytes);
   for (let at = 8; at + 12 <= bytes.length; at += 12 + chunks.getUint32(at)) {
     if (textOf(bytes.subarray(at + 4, at + 8)) === 'IEND') return true;
   }
   return false;
 }
 
-const END_FINDERS = { jpeg: jpegHasEnd, png: pngHasEnd };
+// The picture is in the box `mdat`. A size of 1 stands for a 64-bit size, and 0 for "all the rest".
+function heicHasEnd(bytes) {
+  const boxes = viewOf(bytes);
+  for (let at = 0; at + 16 <= bytes.length;) {
+    const stated = boxes.getUint32(at);
+    const size = stated === 1 ? boxes.getUint32(at + 12) : stated;
+    if (textOf(bytes.subarray(at + 4, at + 8)) === 'mdat') return at + size <= bytes.length;
+    at += Math.max(size, 8);
+  }
+  return false;
+}
+
+const END_FINDERS = { jpeg: jpegHasEnd, png: pngHasEnd, heic: heicHasEnd };
 
 /** Decoders draw what there is of such a photo, and once resized it would look whole to the server. */
 export const isCutShort = (bytes) => END_FINDERS[formatOf(bytes)]?.(bytes) === false;
