@@ -15,6 +15,7 @@ module.exports = {
   android: {
     package: 'app.childcare.provider',
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/monochrome.png',

@@ -39,7 +39,6 @@ export default {
       certificate: 'Certificate',
       certificateHint: 'A photo or a PDF. Only you and the review team can see it.',
       view: 'View certificate',
-      viewNamed: 'View certificate: {{title}}',
       editNamed: 'Edit {{title}}',
       verification: {
         unverified: 'Not verified yet',
@@ -86,7 +85,6 @@ export default {
       certificate: 'الشهادة',
       certificateHint: 'صورة أو ملف PDF. لا يطّلع عليها سواك وفريق المراجعة.',
       view: 'عرض الشهادة',
-      viewNamed: 'عرض الشهادة: {{title}}',
       editNamed: 'تعديل {{title}}',
       verification: {
         unverified: 'لم يُوثَّق بعد',

@@ -3,14 +3,16 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../stores/toast';
+import { useIsUploading } from '../media/UploadField';
 import { LeaveGuard } from './LeaveGuard';
 import { Screen } from './Screen';
 import { SubmitButton } from './SubmitButton';
 
 /** A screen that is one form: Save is pinned and goes back, and leaving unsaved asks first. */
-export function FormScreen({ form, onSave, waiting, children, ...screen }) {
+export function FormScreen({ form, onSave, children, ...screen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const uploading = useIsUploading();
   const { isDirty } = useFormState({ control: form.control });
 
   async function save(values) {
@@ -24,11 +26,11 @@ export function FormScreen({ form, onSave, waiting, children, ...screen }) {
     <Screen
       {...screen}
       footer={
-        <SubmitButton form={form} label={t('common.save')} disabled={waiting} onSubmit={save} />
+        <SubmitButton form={form} label={t('common.save')} disabled={uploading} onSubmit={save} />
       }
     >
       {children}
-      <LeaveGuard when={isDirty} />
+      <LeaveGuard when={isDirty || uploading} />
     </Screen>
   );
 }

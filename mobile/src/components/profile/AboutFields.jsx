@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../common/Card';
 import { ChoiceField } from '../common/ChoiceField';
 import { TextField } from '../common/TextField';
+import { UploadField } from '../media/UploadField';
 
 const SPOKEN = ['ar', 'en', 'fr', 'ur', 'hi', 'fil', 'id', 'tr', 'es'];
 
@@ -30,6 +31,7 @@ export function AboutFields({ control, children }) {
   const languages = SPOKEN.map((value) => ({ value, label: t(`provider.spoken.${value}`) }));
   return (
     <Card className="gap-4">
+      <UploadField round control={control} name="photoUrl" label={t('profile.photo')} />
       <ChoiceField
         control={control}
         name="type"

@@ -8,13 +8,14 @@ import { IconChip } from '../common/IconChip';
 import { Note } from '../common/Note';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
+import { ViewFileButton } from '../media/ViewFileButton';
 
 const TINTS = { unverified: 'grey', pending: 'amber', verified: 'green', rejected: 'red' };
 
 export function QualificationCard({ qualification, onEdit }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { title, issuer, year, verification, note } = qualification;
+  const { title, issuer, year, verification, note, fileUrl, fileType } = qualification;
   return (
     <Card padding="tight" className="gap-3">
       <View className="flex-row items-start gap-3">
@@ -37,6 +38,7 @@ export function QualificationCard({ qualification, onEdit }) {
         />
       </View>
       {note ? <Note title={t('profile.operatorNote')} message={note} /> : null}
+      <ViewFileButton url={fileUrl} kind={fileType} label={t('qualifications.view')} />
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import { QueryState } from '../../components/common/QueryState';
 import { Screen } from '../../components/common/Screen';
 import { StateCard } from '../../components/common/StateCard';
 import { TextField } from '../../components/common/TextField';
+import { UploadField } from '../../components/media/UploadField';
 import { useInputForm } from '../../hooks/useInputForm';
 import { useQualifications } from '../../hooks/useQualifications';
 
@@ -19,7 +20,15 @@ const schema = qualificationInput.extend({ year: typedInteger(qualificationInput
 
 function QualificationForm({ qualification = {}, onSave, children }) {
   const { t } = useTranslation();
-  const { id, title = '', issuer = '', year = '', fileUrl = '', verification } = qualification;
+  const {
+    id,
+    title = '',
+    issuer = '',
+    year = '',
+    fileUrl = '',
+    fileType,
+    verification,
+  } = qualification;
   const form = useInputForm(schema, { title, issuer, year: String(year), fileUrl });
   const { control } = form;
   return (
@@ -40,6 +49,14 @@ function QualificationForm({ qualification = {}, onSave, children }) {
           name="year"
           label={t('qualifications.year')}
           inputMode="numeric"
+        />
+        <UploadField
+          pdfs
+          control={control}
+          name="fileUrl"
+          kind={fileType}
+          label={t('qualifications.certificate')}
+          hint={t('qualifications.certificateHint')}
         />
       </Card>
       {children}
