@@ -1,0 +1,51 @@
+import { MAX_LENGTH } from '@childcare/rules/limits';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { useComposer } from '../../hooks/useComposer';
+import { useDirection } from '../../hooks/useDirection';
+import { useFilePicker } from '../../hooks/useFilePicker';
+import colors from '../../theme/colors.json';
+import { ErrorNote } from '../common/ErrorNote';
+import { IconButton } from '../common/IconButton';
+import { PickerStatus } from '../media/PickerStatus';
+import { Picture } from '../media/Picture';
+
+export function Composer({ conversationId }) {
+  const { t } = useTranslation();
+  const direction = useDirection();
+  const { text, photo, canSend, change, send } = useComposer(conversationId);
+  const picker = useFilePicker({ onPicked: (file) => change({ photo: file }) });
+  const limit = MAX_LENGTH.message;
+  // `maxLength` would cut a pasted text short without a word.
+  const tooLong = text.trim().length > limit;
+  const source = { variant: 'plain', disabled: picker.preparing };
+
+  return (
+    <>
+      <PickerStatus picker={picker} />
+      <ErrorNote error={tooLong && { message: t('problems.too_long', { limit }) }} />
+      {photo && (
+        <View className="flex-row items-center gap-3">
+          <Picture uri={photo.uri} label={t('media.photo')} className="h-16 w-16 rounded-box" />
+          <IconButton icon="close" label={t('chat.removePhoto')} onPress={() => change({ photo: undefined })} />
+        </View>
+      )}
+      <View className="-ms-2 flex-row items-end">
+        <IconButton {...source} icon="camera-outline" label={t('media.camera')} onPress={picker.fromCamera} />
+        <IconButton {...source} icon="image-outline" label={t('media.library')} onPress={picker.fromLibrary} />
+        <TextInput
+          multiline
+          aria-label={t('chat.message')}
+          placeholder={t('chat.message')}
+          placeholderTextColor={colors.muted}
+          value={text}
+          onChangeText={(typed) => change({ text: typed })}
+          className="me-2 ms-1 max-h-32 min-h-touch min-w-0 flex-1 rounded-control border border-field bg-white px-3.5 py-2.5 text-[16px] leading-[22px] text-ink web:[field-sizing:content]"
+          style={{ textAlign: direction === 'rtl' ? 'right' : 'left' }}
+        />
+        <IconButton icon="send" variant="primary" label={t('chat.send')} disabled={!canSend || tooLong} onPress={send} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '../common/Card';
+import { Text } from '../common/Text';
+import { Picture } from '../media/Picture';
+import { PostedAt, StoryFacts } from './StoryFacts';
+
+export function StoryRow({ story, onPress }) {
+  const { t } = useTranslation();
+  const look = story.mediaType === 'photo' ? { url: story.mediaUrl } : { icon: 'play-circle-outline' };
+  return (
+    <Card padding="none" className="flex-row items-center gap-3 p-3" onPress={onPress}>
+      <Picture {...look} className="h-24 w-20 rounded-box bg-navy-tint" />
+      <View className="flex-1 gap-1">
+        <Text variant="strong" numberOfLines={2}>
+          {story.caption || t(`media.${story.mediaType}`)}
+        </Text>
+        <PostedAt story={story} variant="small" color="muted" />
+        <StoryFacts story={story} />
+      </View>
+    </Card>
+  );
+}
