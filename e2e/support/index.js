@@ -2,3 +2,4 @@ export * from '../../server/test/support/index.js';
 export * from './app.js';
 export { screenshot } from './page.js';
 export * from './signIn.js';
+export * from './files.js';

@@ -1,7 +1,8 @@
 import { http } from './http';
 import { postOnce } from './postOnce';
 
-export const listStories = (segment, cursor) => http.get('/stories', { params: { segment, cursor } });
+export const listStories = (segment, cursor) =>
+  http.get('/stories', { params: { segment, cursor } });
 
 export const readStory = (id) => http.get(`/stories/${encodeURIComponent(id)}`);
 

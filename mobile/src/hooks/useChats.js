@@ -16,7 +16,9 @@ export const useConversations = () =>
 export const useConversation = (id) => useListedRecord('conversations', id, readConversation);
 
 export const useUnsent = (conversationId) =>
-  useOutboxStore((state) => state.entries).filter((entry) => entry.conversationId === conversationId);
+  useOutboxStore((state) => state.entries).filter(
+    (entry) => entry.conversationId === conversationId,
+  );
 
 const isInFront = () => focusManager.isFocused();
 

@@ -44,6 +44,7 @@ export function useFilePicker({ videos = false, pdfs = false, onPicked }) {
         const { granted } = await Camera.requestCameraPermissionsAsync();
         setState(granted ? { cameraOpen: true } : { denied: 'camera' });
       }),
+    dismiss: () => setState(IDLE),
     closeCamera: (shot) => attempt(() => accept(shot)),
   };
 }

@@ -1,4 +1,4 @@
-import { problem } from '@childcare/rules/inputs/fields';
+import { report } from '@childcare/rules/inputs/fields';
 import { storyInput } from '@childcare/rules/inputs/stories';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import * as z from 'zod';
@@ -10,10 +10,9 @@ import { useUpload } from './useUpload';
 const draftInput = storyInput
   .pick({ caption: true })
   .extend({ file: z.any(), toAll: z.boolean(), bookingIds: z.array(z.string()) })
-  .refine(({ file }) => file, { path: ['file'], ...problem('story_file') })
-  .refine(({ toAll, bookingIds }) => toAll || bookingIds.length > 0, {
-    path: ['bookingIds'],
-    ...problem('too_few', { limit: 1 }),
+  .superRefine(({ file, toAll, bookingIds }, context) => {
+    if (!file) report(context, ['file'], 'story_file');
+    if (!toAll && bookingIds.length === 0) report(context, ['bookingIds'], 'too_few', { limit: 1 });
   });
 
 /** The draft stays in `form` whatever fails, and a second try does not repeat a finished upload. */
@@ -21,7 +20,11 @@ export function useNewStory() {
   const queryClient = useQueryClient();
   const form = useInputForm(draftInput, { file: null, caption: '', toAll: true, bookingIds: [] });
   const upload = useUpload();
-  const audience = useQuery({ queryKey: ['stories', 'audience'], queryFn: listAudience, staleTime: 0 });
+  const audience = useQuery({
+    queryKey: ['stories', 'audience'],
+    queryFn: listAudience,
+    staleTime: 0,
+  });
   const refresh = () => queryClient.invalidateQueries({ queryKey: ['stories'] });
 
   async function publish({ file, caption, toAll, bookingIds }) {

@@ -14,3 +14,10 @@ export function itemsOf(data) {
   const rows = data?.pages.flatMap((page) => page.items) ?? [];
   return [...new Map(rows.map((row) => [row.id, row])).values()];
 }
+
+/** After a failure it waits for the person to retry. */
+export function loadNextPage(query) {
+  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+    query.fetchNextPage();
+  }
+}

@@ -2,6 +2,7 @@ import files from '@childcare/rules/text/files';
 import problems from '@childcare/rules/text/problems';
 import reasons from '@childcare/rules/text/reasons';
 
+import chat from './chat';
 import common from './common';
 import formats from './formats';
 import media from './media';
@@ -11,9 +12,11 @@ import reviews from './reviews';
 import services from './services';
 import settings from './settings';
 import signIn from './signIn';
+import stories from './stories';
 
 // prettier-ignore
 export const CATALOGUES = [
+  chat,
   common,
   files,
   formats,
@@ -26,4 +29,5 @@ export const CATALOGUES = [
   services,
   settings,
   signIn,
+  stories,
 ];

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useChatLive } from '../hooks/useChatLive';
 import { useLiveConnection } from '../hooks/useLiveConnection';
 import { useProfileLive } from '../hooks/useProfileLive';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
@@ -7,6 +8,7 @@ import { STACK_SCREENS, TAB_SCREENS } from './screens';
 /** Mounted above every screen while a provider is signed in. Each area listens from here. */
 export function WhileSignedIn() {
   useLiveConnection();
+  useChatLive();
   useProfileLive();
 
   // Fetched now, every screen opens at once and also offline. One that fails is tried when opened.

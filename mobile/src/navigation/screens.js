@@ -31,6 +31,9 @@ export const STACK_SCREENS = [
   // Notifications
 
   // Chat and stories
+  screen('Conversation', 'chats/:id', () => import('../screens/chat/ConversationScreen')),
+  screen('NewStory', 'stories/new', () => import('../screens/stories/NewStoryScreen')),
+  screen('Story', 'stories/:id', () => import('../screens/stories/StoryScreen')),
 
   // Profile and settings
   screen('Profile', 'profile', () => import('../screens/profile/ProfileScreen')),

@@ -14,7 +14,8 @@ const empty = () => ({ entries: [], progress: {}, drafts: {} });
  */
 export const useOutboxStore = create(empty);
 
-const storedKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+const storedKeys = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
 
 const without = (entries, { clientId }) => entries.filter((entry) => entry.clientId !== clientId);
 
@@ -27,7 +28,10 @@ export const isOwnEntry = ({ sessionId }) => sessionId === currentSession()?.id;
 
 export async function loadOutbox() {
   const rows = await AsyncStorage.multiGet(await storedKeys());
-  rows.map(([, text]) => JSON.parse(text)).filter(isOwnEntry).forEach(show);
+  rows
+    .map(([, text]) => JSON.parse(text))
+    .filter(isOwnEntry)
+    .forEach(show);
 }
 
 /** Adds or replaces an entry. It shows only once it is stored. */

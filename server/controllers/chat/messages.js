@@ -4,7 +4,7 @@ import { Provider } from '../../models/Provider.js';
 import { newId } from '../../utils/ids.js';
 import { found, Refusal } from '../../utils/Refusal.js';
 import { attachMedia } from '../media/attachments.js';
-import { markReadWhere } from '../notifications/markRead.js';
+import { markReadWhere } from '../notifications/inbox.js';
 import { notify } from '../notifications/notify.js';
 import { presentPage, readPage, withId } from '../support/paging.js';
 import {

@@ -30,28 +30,29 @@ export async function listNotifications(actor, query) {
   };
 }
 
+/** Marks the actor's notifications that match `filter` as read, or all without one. */
+export async function markReadWhere(unit, filter) {
+  const { actor, session } = unit;
+  const unread = { recipientId: actor.id, read: false };
+  const ids =
+    filter &&
+    (await Notification.collection.distinct('_id', { ...unread, ...filter }, { session }));
+  const { modifiedCount } = await Notification.updateMany(
+    { ...unread, ...(ids && { _id: ids }) },
+    { read: true },
+    { session },
+  );
+  if (modifiedCount === 0) return;
+  const fewer = { $inc: { 'inbox.unread': -modifiedCount } };
+  unit.update(INBOX_OWNERS[actor.role], { _id: actor.id }, fewer);
+  unit.emit(actor.id, 'notification:read', ids ? { ids } : { all: true });
+}
+
 /** Marks all as read, or those with `ids`, or those about the record `refId`. */
-export const markNotificationsRead = (actor, { ids, refId, all }) =>
-  transact(actor, async (unit) => {
-    const { session } = unit;
-    const unread = { recipientId: actor.id, read: false };
-    const chosen = all
-      ? undefined
-      : await Notification.distinct(
-          '_id',
-          { ...unread, ...(ids ? { _id: ids } : { refId }) },
-          { session },
-        );
-    const { modifiedCount } = await Notification.updateMany(
-      { ...unread, ...(chosen && { _id: chosen }) },
-      { read: true },
-      { session },
-    );
-    if (modifiedCount === 0) return;
-    const fewer = { $inc: { 'inbox.unread': -modifiedCount } };
-    unit.update(INBOX_OWNERS[actor.role], { _id: actor.id }, fewer);
-    unit.emit(actor.id, 'notification:read', all ? { all } : { ids: chosen });
-  });
+export function markNotificationsRead(actor, { ids, refId, all }) {
+  const chosen = ids ? { _id: { $in: ids } } : { refId };
+  return transact(actor, (unit) => markReadWhere(unit, all ? undefined : chosen));
+}
 
 /** `seenSeq` never goes back, nor past the newest notification, which would silence later ones. */
 export async function markNotificationsSeen(actor, { upToSeq }) {

@@ -28,7 +28,9 @@ export function ChatRow({ conversation, onPress }) {
   const { id, parent, lastMessage, unreadCount, activeAt } = conversation;
   const unsent = useUnsent(id);
   const when = useFromClock((now) =>
-    format.dayKey(activeAt) === format.dayKey(now) ? format.time(activeAt) : format.day(activeAt, now),
+    format.dayKey(activeAt) === format.dayKey(now)
+      ? format.time(activeAt)
+      : format.day(activeAt, now),
   );
   const preview = previewOf(unsent.at(-1) ?? lastMessage, t);
   const flag = flagOf(conversation, unsent);
@@ -40,7 +42,9 @@ export function ChatRow({ conversation, onPress }) {
       padding="row"
       fill={unread ? 'unread' : 'white'}
       className="flex-row items-center gap-3"
-      aria-label={format.list([parent.displayName, unread, preview, when, flagText].filter(Boolean))}
+      aria-label={format.list(
+        [parent.displayName, unread, preview, when, flagText].filter(Boolean),
+      )}
       onPress={onPress}
     >
       <Avatar name={parent.displayName} url={parent.photoUrl} size={48} />
@@ -54,7 +58,12 @@ export function ChatRow({ conversation, onPress }) {
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Text variant="small" color={unread ? 'ink' : 'muted'} numberOfLines={1} className="flex-1">
+          <Text
+            variant="small"
+            color={unread ? 'ink' : 'muted'}
+            numberOfLines={1}
+            className="flex-1"
+          >
             {preview}
           </Text>
           {flag && <Pill label={flagText} tint={flag.tint} />}

@@ -21,6 +21,11 @@ export function Composer({ conversationId }) {
   const tooLong = text.trim().length > limit;
   const source = { variant: 'plain', disabled: picker.preparing };
 
+  function submit() {
+    if (picker.error) picker.dismiss();
+    send();
+  }
+
   return (
     <>
       <PickerStatus picker={picker} />
@@ -28,12 +33,26 @@ export function Composer({ conversationId }) {
       {photo && (
         <View className="flex-row items-center gap-3">
           <Picture uri={photo.uri} label={t('media.photo')} className="h-16 w-16 rounded-box" />
-          <IconButton icon="close" label={t('chat.removePhoto')} onPress={() => change({ photo: undefined })} />
+          <IconButton
+            icon="close"
+            label={t('chat.removePhoto')}
+            onPress={() => change({ photo: undefined })}
+          />
         </View>
       )}
       <View className="-ms-2 flex-row items-end">
-        <IconButton {...source} icon="camera-outline" label={t('media.camera')} onPress={picker.fromCamera} />
-        <IconButton {...source} icon="image-outline" label={t('media.library')} onPress={picker.fromLibrary} />
+        <IconButton
+          {...source}
+          icon="camera-outline"
+          label={t('media.camera')}
+          onPress={picker.fromCamera}
+        />
+        <IconButton
+          {...source}
+          icon="image-outline"
+          label={t('media.library')}
+          onPress={picker.fromLibrary}
+        />
         <TextInput
           multiline
           aria-label={t('chat.message')}
@@ -44,7 +63,13 @@ export function Composer({ conversationId }) {
           className="me-2 ms-1 max-h-32 min-h-touch min-w-0 flex-1 rounded-control border border-field bg-white px-3.5 py-2.5 text-[16px] leading-[22px] text-ink web:[field-sizing:content]"
           style={{ textAlign: direction === 'rtl' ? 'right' : 'left' }}
         />
-        <IconButton icon="send" variant="primary" label={t('chat.send')} disabled={!canSend || tooLong} onPress={send} />
+        <IconButton
+          icon="send"
+          variant="primary"
+          label={t('chat.send')}
+          disabled={!canSend || tooLong}
+          onPress={submit}
+        />
       </View>
     </>
   );

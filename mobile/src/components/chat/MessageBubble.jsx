@@ -37,7 +37,9 @@ function Bubble({ message, state, photo }) {
       className={classes(
         'max-w-[84%] gap-1 rounded-[20px] border py-2',
         photo ? 'px-2' : 'px-3.5',
-        own ? 'self-end rounded-ee-md border-navy bg-navy' : 'self-start rounded-es-md border-cream-line bg-cream',
+        own
+          ? 'self-end rounded-ee-md border-navy bg-navy'
+          : 'self-start rounded-es-md border-cream-line bg-cream',
       )}
     >
       {photo}
@@ -51,7 +53,9 @@ function Bubble({ message, state, photo }) {
           <Text variant="caption" color={quiet}>
             {format.time(message.createdAt)}
           </Text>
-          {own && <Icon name={STATE_ICONS[state]} size={15} color={state === 'read' ? 'orange' : quiet} />}
+          {own && (
+            <Icon name={STATE_ICONS[state]} size={15} color={state === 'read' ? 'orange' : quiet} />
+          )}
           {own && (
             <Text variant="caption" color={quiet}>
               {t(`chat.${state}`)}
@@ -67,7 +71,12 @@ export function StoredMessage({ message, onOpenPhoto }) {
   const { t } = useTranslation();
   const { senderRole, read, imageUrl } = message;
   const photo = imageUrl && (
-    <Pressable role="button" aria-label={t('chat.openPhoto')} className="active:opacity-70" onPress={() => onOpenPhoto(imageUrl)}>
+    <Pressable
+      role="button"
+      aria-label={t('chat.openPhoto')}
+      className="active:opacity-70"
+      onPress={() => onOpenPhoto(imageUrl)}
+    >
       <Picture url={imageUrl} className={PHOTO_BOX} style={shapeOf(message)} />
     </Pressable>
   );
@@ -78,7 +87,9 @@ export function StoredMessage({ message, onOpenPhoto }) {
 function KeptPhoto({ entry }) {
   const { t } = useTranslation();
   const uri = useKeptPhoto(entry.clientId);
-  return <Picture uri={uri} label={t('media.photo')} className={PHOTO_BOX} style={shapeOf(entry)} />;
+  return (
+    <Picture uri={uri} label={t('media.photo')} className={PHOTO_BOX} style={shapeOf(entry)} />
+  );
 }
 
 export function UnsentMessage({ entry }) {
@@ -89,14 +100,28 @@ export function UnsentMessage({ entry }) {
   const choice = { compact: true, className: 'grow' };
   return (
     <View className="gap-1">
-      <Bubble message={entry} state={entry.failure ? 'failed' : waiting} photo={entry.imageRatio && <KeptPhoto entry={entry} />} />
+      <Bubble
+        message={entry}
+        state={entry.failure ? 'failed' : waiting}
+        photo={entry.imageRatio && <KeptPhoto entry={entry} />}
+      />
       <View className="w-[84%] self-end">
         <TransferBar label={t('media.uploading')} progress={progress} />
         {entry.failure && (
           <Note role="alert" tint="red" message={entry.failure}>
             <View className="flex-row flex-wrap gap-2">
-              <Button {...choice} variant="secondary" label={t('common.retry')} onPress={() => resendMessage(entry)} />
-              <Button {...choice} variant="dangerSoft" label={t('common.delete')} onPress={() => discardMessage(entry)} />
+              <Button
+                {...choice}
+                variant="secondary"
+                label={t('common.retry')}
+                onPress={() => resendMessage(entry)}
+              />
+              <Button
+                {...choice}
+                variant="dangerSoft"
+                label={t('common.delete')}
+                onPress={() => discardMessage(entry)}
+              />
             </View>
           </Note>
         )}

@@ -41,7 +41,11 @@ export function MessageList({ query, rows, onOpenPhoto }) {
     return (
       <View className="py-1">
         {opensDay && <DayLabel when={item.createdAt} />}
-        {item.id ? <StoredMessage message={item} onOpenPhoto={onOpenPhoto} /> : <UnsentMessage entry={item} />}
+        {item.id ? (
+          <StoredMessage message={item} onOpenPhoto={onOpenPhoto} />
+        ) : (
+          <UnsentMessage entry={item} />
+        )}
       </View>
     );
   }
@@ -51,7 +55,9 @@ export function MessageList({ query, rows, onOpenPhoto }) {
       <View className="px-gutter pt-2">
         {query.isRefetchError && <RefreshProblem error={query.error} onRetry={query.refetch} />}
         <QueryState query={query}>
-          {() => rows.length === 0 && <StateCard icon="chat-outline" message={t('chat.sayHello')} />}
+          {() =>
+            rows.length === 0 && <StateCard icon="chat-outline" message={t('chat.sayHello')} />
+          }
         </QueryState>
       </View>
       <FlatList

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useFromClock } from '../../hooks/useNow';
-import { itemsOf } from '../../hooks/usePagedQuery';
+import { itemsOf, loadNextPage } from '../../hooks/usePagedQuery';
 import { useRefresh } from '../../hooks/useRefresh';
 import { QueryState } from './QueryState';
 import { RefreshProblem } from './RefreshProblem';
@@ -33,7 +33,7 @@ function DayHeading({ day }) {
   );
 }
 
-function ListEnd({ query }) {
+export function ListEnd({ query }) {
   if (query.isFetchingNextPage) return <Spinner />;
   if (!query.isFetchNextPageError) return null;
   return <RefreshProblem error={query.error} onRetry={query.fetchNextPage} />;
@@ -50,12 +50,6 @@ export function PagedList({ query, items, renderItem, header, empty, dayOf, gap 
   const refresh = useRefresh(query.refetch);
   const loaded = items ?? itemsOf(query.data);
   const rows = dayOf ? withDayRows(loaded, (item) => format.dayKey(dayOf(item))) : loaded;
-
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  };
 
   return (
     <FlashList
@@ -82,7 +76,7 @@ export function PagedList({ query, items, renderItem, header, empty, dayOf, gap 
       contentContainerStyle={CONTENT}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
       keyboardShouldPersistTaps="handled"
-      onEndReached={loadMore}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       {...refresh}
       {...list}

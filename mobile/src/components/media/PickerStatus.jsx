@@ -13,7 +13,7 @@ import { TransferBar } from './TransferBar';
 // No page can open a browser's settings, so there the note says where they are.
 const IN_BROWSER = Platform.OS === 'web';
 
-function DeniedNote({ access }) {
+function DeniedNote({ access, onDismiss }) {
   const { t } = useTranslation();
   return (
     <Note
@@ -22,14 +22,24 @@ function DeniedNote({ access }) {
       title={t(`media.denied.${access}`)}
       message={t(IN_BROWSER ? 'media.denied.inBrowser' : `media.denied.${access}Why`)}
     >
-      {!IN_BROWSER && (
+      <View className="flex-row flex-wrap gap-2">
+        {!IN_BROWSER && (
+          <Button
+            compact
+            variant="secondary"
+            className="grow"
+            label={t('media.openSettings')}
+            onPress={openSettings}
+          />
+        )}
         <Button
           compact
-          variant="secondary"
-          label={t('media.openSettings')}
-          onPress={openSettings}
+          variant="link"
+          className="grow"
+          label={t('common.notNow')}
+          onPress={onDismiss}
         />
-      )}
+      </View>
     </Note>
   );
 }
@@ -38,7 +48,7 @@ function DeniedNote({ access }) {
 export function PickerStatus({ picker }) {
   const { t } = useTranslation();
   if (picker.cameraOpen) return <CameraModal videos={picker.videos} onClose={picker.closeCamera} />;
-  if (picker.denied) return <DeniedNote access={picker.denied} />;
+  if (picker.denied) return <DeniedNote access={picker.denied} onDismiss={picker.dismiss} />;
   if (picker.progress)
     return <TransferBar label={t('media.compressing')} progress={picker.progress} />;
   if (!picker.preparing) return <ErrorNote error={picker.error} />;

@@ -21,7 +21,11 @@ export function StoryFacts({ story }) {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <Pill icon="eye-outline" label={t('stories.seenBy', seen)} />
-      {minutes > 0 ? <Pill tint="green" label={t('stories.left', { left })} /> : <Pill tint="grey" label={t('stories.expired')} />}
+      {minutes > 0 ? (
+        <Pill tint="green" label={t('stories.left', { left })} />
+      ) : (
+        <Pill tint="grey" label={t('stories.expired')} />
+      )}
     </View>
   );
 }

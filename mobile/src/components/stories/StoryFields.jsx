@@ -15,13 +15,22 @@ export function StoryFileField({ control, disabled }) {
   const { field, fieldState } = useController({ control, name: 'file' });
   const file = field.value;
   return (
-    <FieldFrame label={t('stories.file')} hint={t('stories.fileHint', { limit: MAX_VIDEO_SECONDS })} error={fieldState.error?.message}>
+    <FieldFrame
+      label={t('stories.file')}
+      hint={t('stories.fileHint', { limit: MAX_VIDEO_SECONDS })}
+      error={fieldState.error?.message}
+    >
       {file?.kind === 'video' ? (
         <View className="mb-1 h-52 overflow-hidden rounded-control bg-black">
           <VideoPlayer paused uri={file.uri} />
         </View>
       ) : (
-        <Picture uri={file?.uri} label={t('media.photo')} fit="contain" className="mb-1 h-52 rounded-control bg-navy-tint" />
+        <Picture
+          uri={file?.uri}
+          label={t('media.photo')}
+          fit="contain"
+          className="mb-1 h-52 rounded-control bg-navy-tint"
+        />
       )}
       <FilePicker videos disabled={disabled} onPicked={field.onChange} />
     </FieldFrame>
@@ -52,7 +61,7 @@ export function AudienceFields({ control, bookings }) {
           label={t('stories.todaysBookings')}
           options={bookings.map(({ id, parentName, start, end }) => ({
             value: id,
-            label: format.list([parentName, format.timeRange(start, end)]),
+            label: t('stories.booking', { name: parentName, hours: format.timeRange(start, end) }),
           }))}
         />
       )}

@@ -8,7 +8,8 @@ import { PostedAt, StoryFacts } from './StoryFacts';
 
 export function StoryRow({ story, onPress }) {
   const { t } = useTranslation();
-  const look = story.mediaType === 'photo' ? { url: story.mediaUrl } : { icon: 'play-circle-outline' };
+  const look =
+    story.mediaType === 'photo' ? { url: story.mediaUrl } : { icon: 'play-circle-outline' };
   return (
     <Card padding="none" className="flex-row items-center gap-3 p-3" onPress={onPress}>
       <Picture {...look} className="h-24 w-20 rounded-box bg-navy-tint" />

@@ -19,7 +19,14 @@ export function StoryVideo({ url }) {
   return (
     <View className="flex-1 justify-center px-gutter">
       <QueryState query={link}>
-        {() => <StateCard failed icon="video-off-outline" message={t('stories.notPlayed')} action={retry} />}
+        {() => (
+          <StateCard
+            failed
+            icon="video-off-outline"
+            message={t('stories.notPlayed')}
+            action={retry}
+          />
+        )}
       </QueryState>
     </View>
   );

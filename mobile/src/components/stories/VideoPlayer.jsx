@@ -8,7 +8,14 @@ const Video = lazy(() => import('react-native-video'));
 export function VideoPlayer({ uri, ...props }) {
   return (
     <Suspense>
-      <Video source={{ uri }} controls resizeMode="contain" ignoreSilentSwitch="ignore" style={StyleSheet.absoluteFill} {...props} />
+      <Video
+        source={{ uri }}
+        controls
+        resizeMode="contain"
+        ignoreSilentSwitch="ignore"
+        style={StyleSheet.absoluteFill}
+        {...props}
+      />
     </Suspense>
   );
 }

@@ -15,7 +15,10 @@ export default function ChatsScreen({ navigation }) {
         gap={8}
         empty={{ icon: 'chat-outline', message: t('chat.empty') }}
         renderItem={(conversation) => (
-          <ChatRow conversation={conversation} onPress={() => navigation.navigate('Conversation', { id: conversation.id })} />
+          <ChatRow
+            conversation={conversation}
+            onPress={() => navigation.navigate('Conversation', { id: conversation.id })}
+          />
         )}
       />
     </Screen>

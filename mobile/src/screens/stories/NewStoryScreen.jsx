@@ -34,7 +34,13 @@ export default function NewStoryScreen({ navigation }) {
   const footer = (
     <>
       {!online && <Note icon="cloud-off-outline" message={t('common.needsConnection')} />}
-      {online && nobody && <Note icon="account-off-outline" title={t('stories.nobody')} message={t('stories.nobodyWhy')} />}
+      {online && nobody && (
+        <Note
+          icon="account-off-outline"
+          title={t('stories.nobody')}
+          message={t('stories.nobodyWhy')}
+        />
+      )}
       <TransferBar label={t('media.uploading')} progress={progress} />
       <SubmitButton
         form={form}

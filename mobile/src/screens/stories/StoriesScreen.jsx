@@ -39,7 +39,9 @@ export default function StoriesScreen({ navigation }) {
         key={segment}
         query={query}
         empty={{ icon: SEGMENTS[segment], message: t(`stories.empty.${segment}`) }}
-        renderItem={(story) => <StoryRow story={story} onPress={() => navigation.navigate('Story', { id: story.id })} />}
+        renderItem={(story) => (
+          <StoryRow story={story} onPress={() => navigation.navigate('Story', { id: story.id })} />
+        )}
       />
     </Screen>
   );

@@ -33,7 +33,9 @@ export default function StoryScreen({ navigation, route }) {
       <StoryFacts story={story} />
     </>
   );
-  const header = <PostedAt story={story} role="heading" aria-level={1} variant="strong" color="white" />;
+  const header = (
+    <PostedAt story={story} role="heading" aria-level={1} variant="strong" color="white" />
+  );
 
   return (
     <FullScreen role="main" header={header} footer={footer} onClose={navigation.goBack}>

@@ -1,7 +1,14 @@
 import { ApiError } from '../../api/ApiError';
 import { serverNow } from '../../stores/clock';
 import { useConnectionStore } from '../../stores/connection';
-import { isOwnEntry, loadOutbox, noteProgress, removeEntry, saveEntry, useOutboxStore } from '../../stores/outbox';
+import {
+  isOwnEntry,
+  loadOutbox,
+  noteProgress,
+  removeEntry,
+  saveEntry,
+  useOutboxStore,
+} from '../../stores/outbox';
 import { currentSession, wipeAtSignOut } from '../../stores/session';
 import { randomId } from '../../utils/randomId';
 import { FileProblem } from '../media/FileProblem';
@@ -61,7 +68,8 @@ async function drain(conversationId) {
   if (lane.busy) return;
   lanes.set(conversationId, lane);
   clearTimeout(lane.timer);
-  const isWaiting = (entry) => entry.conversationId === conversationId && !entry.failure && isOwnEntry(entry);
+  const isWaiting = (entry) =>
+    entry.conversationId === conversationId && !entry.failure && isOwnEntry(entry);
 
   lane.busy = true;
   try {
@@ -100,7 +108,9 @@ export const resendMessage = enqueue;
 /** Sends what an earlier run left and whatever is queued, until the returned function is called. */
 export function runOutbox() {
   loadOutbox().then(drainAll);
-  const stop = useConnectionStore.subscribe((now, before) => now.live && !before.live && drainAll());
+  const stop = useConnectionStore.subscribe(
+    (now, before) => now.live && !before.live && drainAll(),
+  );
   return () => {
     stop();
     lanes.forEach((lane) => clearTimeout(lane.timer));
