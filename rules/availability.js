@@ -1,15 +1,8 @@
 import { DAY, MINUTE } from './durations.js';
+import { rangesOn } from './hours.js';
 import { gapsIn, joinIntervals } from './intervals.js';
-import { clockOfMinutes, dateOfUtc, minutesOfClock, weekdayOf } from './localDates.js';
+import { clockOfMinutes, dateOfUtc, minutesOfClock } from './localDates.js';
 import { instantOfWallClock, wallClockOf } from './zones.js';
-
-/** A date's `HH:mm` ranges: its exception if it has one, else the weekly template. */
-export function rangesOn({ rules, exceptions }, date) {
-  const exception = exceptions.find((candidate) => candidate.date === date);
-  if (exception) return exception.ranges;
-  const weekday = weekdayOf(date);
-  return rules.filter((rule) => rule.weekday === weekday);
-}
 
 const wallMidnightOf = (instant, zone) => Math.floor(wallClockOf(instant, zone) / DAY) * DAY;
 

@@ -23,11 +23,13 @@ function checkRanges(rows, context) {
 
 const rangesOf = (row, max) => z.array(row).max(max, { abort: true }).superRefine(checkRanges);
 
+export const dayRangesInput = rangesOf(range, 24);
+
 export const exceptionInput = z
   .object({
     date: localDate,
     closed: z.boolean().default(false),
-    ranges: rangesOf(range, 24).default([]),
+    ranges: dayRangesInput.default([]),
   })
   .superRefine(({ closed, ranges }, context) => {
     if (closed === ranges.length > 0) report(context, [], 'closed_or_ranges');

@@ -2,4 +2,4 @@ import { useQuery } from '@tanstack/react-query';
 
 import { readHome } from '../api/home';
 
-export const useHome = () => useQuery({ queryKey: ['home'], queryFn: readHome });
+export const useHome = (options) => useQuery({ queryKey: ['home'], queryFn: readHome, ...options });

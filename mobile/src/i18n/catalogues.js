@@ -2,9 +2,14 @@ import files from '@childcare/rules/text/files';
 import problems from '@childcare/rules/text/problems';
 import reasons from '@childcare/rules/text/reasons';
 
+import availability from './availability';
+import bookingActions from './bookingActions';
+import bookingDetail from './bookingDetail';
+import bookings from './bookings';
 import chat from './chat';
 import common from './common';
 import formats from './formats';
+import home from './home';
 import media from './media';
 import onboarding from './onboarding';
 import profile from './profile';
@@ -16,15 +21,20 @@ import stories from './stories';
 
 // prettier-ignore
 export const CATALOGUES = [
+  availability,
+  bookingActions,
+  bookingDetail,
+  bookings,
   chat,
   common,
   files,
   formats,
+  home,
   media,
   onboarding,
   problems,
-  reasons,
   profile,
+  reasons,
   reviews,
   services,
   settings,

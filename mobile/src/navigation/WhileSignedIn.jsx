@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useChatLive } from '../hooks/useChatLive';
+import { useLiveBookings } from '../hooks/useLiveBookings';
 import { useLiveConnection } from '../hooks/useLiveConnection';
 import { useProfileLive } from '../hooks/useProfileLive';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
@@ -10,6 +11,7 @@ export function WhileSignedIn() {
   useLiveConnection();
   useChatLive();
   useProfileLive();
+  useLiveBookings();
 
   // Fetched now, every screen opens at once and also offline. One that fails is tried when opened.
   useEffect(() => {

@@ -21,10 +21,15 @@ export const TAB_SCREENS = [
   screen('Stories', 'stories', () => import('../screens/stories/StoriesScreen')),
 ];
 
+// Anyone can craft a link, so only a notification's own buttons may pass `action`.
+const BOOKING_LINK = { path: 'bookings/:id', parse: { action: () => undefined } };
+
 /** The screens that open over the tabs. Each path is also a deep link. */
 // prettier-ignore
 export const STACK_SCREENS = [
   // Bookings and availability
+  screen('BookingDetail', BOOKING_LINK, () => import('../screens/bookings/BookingDetailScreen')),
+  screen('Availability', 'availability', () => import('../screens/availability/AvailabilityScreen')),
 
   // Money
 

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useFromClock } from '../../hooks/useNow';
+import { useProfile } from '../../hooks/useProfile';
+import { endsAfter, mostChildrenWith } from '../../utils/bookings';
+import { Note } from '../common/Note';
+import { Cautions, CrowdingNote } from './Cautions';
+import { NamedBookings } from './NamedBookings';
+import { QuestionSheet } from './QuestionSheet';
+import { ReasonSheet } from './ReasonSheet';
+import { ResultsSheet } from './ResultsSheet';
+
+const SLOT_TAKEN = { reasonCode: 'fully_booked' };
+
+function CautionsSheet({ step, actions }) {
+  const { t } = useTranslation();
+  const { acceptance } = step.bookings[0];
+  return (
+    <QuestionSheet
+      actions={actions}
+      title={t('bookings.ask.accept', { count: 1 })}
+      confirmLabel={t('bookings.action.accept')}
+      disabled={!acceptance?.ok}
+    >
+      <NamedBookings bookings={step.bookings} />
+      <Cautions acceptance={acceptance} />
+      {acceptance?.ok === false && <Note role="alert" tint="red" title={acceptance.message} />}
+    </QuestionSheet>
+  );
+}
+
+function EarlySheet({ step, actions }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const end = useFromClock((now) => format.dayTime(step.bookings[0].end, now));
+  return (
+    <QuestionSheet
+      actions={actions}
+      title={t('bookings.earlyTitle')}
+      message={t('bookings.early', { end })}
+      confirmLabel={t('bookings.action.complete')}
+    >
+      <NamedBookings bookings={step.bookings} />
+    </QuestionSheet>
+  );
+}
+
+function ManySheet({ step: { action, bookings }, actions }) {
+  const { t } = useTranslation();
+  const { data: provider } = useProfile();
+  const childCount = action === 'accept' ? mostChildrenWith(bookings) : 0;
+  const unfinished = useFromClock((now) => bookings.filter((one) => endsAfter(one, now)).length);
+  return (
+    <QuestionSheet
+      actions={actions}
+      title={t(`bookings.ask.${action}`, { count: bookings.length })}
+      confirmLabel={t(`bookings.action.${action}`)}
+    >
+      {childCount > provider.capacity && <CrowdingNote childCount={childCount} />}
+      {action === 'complete' && unfinished > 0 && (
+        <Note
+          icon="clock-alert-outline"
+          message={t('bookings.someEarly', { number: unfinished })}
+        />
+      )}
+      <NamedBookings bookings={bookings} />
+    </QuestionSheet>
+  );
+}
+
+function BlockedSheet({ step: { bookings }, actions }) {
+  const { t } = useTranslation();
+  const count = bookings.length;
+  return (
+    <QuestionSheet
+      destructive
+      actions={actions}
+      reason={SLOT_TAKEN}
+      title={t('bookings.done.accept', { count: 1 })}
+      message={t('bookings.blocked', { count, reason: t(`reasons.${SLOT_TAKEN.reasonCode}`) })}
+      confirmLabel={t('bookings.confirm.reject', { count })}
+    >
+      <NamedBookings bookings={bookings} />
+    </QuestionSheet>
+  );
+}
+
+const SHEETS = {
+  reason: ReasonSheet,
+  cautions: CautionsSheet,
+  early: EarlySheet,
+  many: ManySheet,
+  blocked: BlockedSheet,
+  results: ResultsSheet,
+};
+
+/** The open step of `useBookingActions`. */
+export function ActionSheets({ actions }) {
+  const { step } = actions;
+  if (!step) return null;
+  const StepSheet = SHEETS[step.sheet];
+  return <StepSheet step={step} actions={actions} />;
+}

@@ -1,0 +1,80 @@
+import { openURL } from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { showToast } from '../../stores/toast';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { IconChip } from '../common/IconChip';
+import { Note } from '../common/Note';
+import { Text } from '../common/Text';
+import { IconLine } from './IconLine';
+
+function EmergencyCall({ name, phone }) {
+  const { t } = useTranslation();
+  const call = () =>
+    openURL(`tel:${phone}`).catch(() => showToast(t('bookings.care.cannotCall'), 'error'));
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('bookings.care.call', { name, phone })}
+      onPress={call}
+      className="min-h-control flex-row items-center gap-3 rounded-control border border-navy-line bg-navy-tint px-4 py-2 active:opacity-70"
+    >
+      <View className="flex-1">
+        <Text variant="small" color="navy">
+          {t('bookings.care.emergency')}
+        </Text>
+        {name ? <Text variant="strong">{name}</Text> : null}
+        <Text ltr>{phone}</Text>
+      </View>
+      <View className="h-touch w-touch items-center justify-center rounded-full bg-navy">
+        <Icon name="phone" color="white" />
+      </View>
+    </Pressable>
+  );
+}
+
+function CareNotes({ child: { allergies, medicalNotes, emergencyName, emergencyPhone } }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {allergies ? (
+        <Note tint="red" icon="alert" title={t('bookings.care.allergies')}>
+          <Text variant="lead" color="red" className="-mt-2">
+            {allergies}
+          </Text>
+        </Note>
+      ) : (
+        <IconLine icon="information-outline" text={t('bookings.care.noAllergies')} />
+      )}
+      {medicalNotes ? (
+        <Note icon="medical-bag" title={t('bookings.care.medical')}>
+          <Text className="-mt-2">{medicalNotes}</Text>
+        </Note>
+      ) : null}
+      {emergencyPhone ? (
+        <EmergencyCall name={emergencyName} phone={emergencyPhone} />
+      ) : (
+        <IconLine icon="phone-off-outline" text={t('bookings.care.noEmergency')} />
+      )}
+    </>
+  );
+}
+
+export function ChildCard({ child, withCareNotes }) {
+  const format = useFormat();
+  return (
+    <Card padding="tight" className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconChip icon="baby-face-outline" size={40} />
+        <Text variant="lead" className="flex-1">
+          {child.name}
+        </Text>
+        <Text color="muted">{format.age(child.ageMonths)}</Text>
+      </View>
+      {withCareNotes && <CareNotes child={child} />}
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import { MINUTE } from '@childcare/rules/durations';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { Pill } from '../common/Pill';
+
+const URGENT_FROM = 15 * MINUTE;
+
+export function Countdown({ until }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const left = Math.max(0, Date.parse(until) - useNow());
+  return (
+    <Pill
+      accessible
+      role="timer"
+      aria-label={t('bookings.timeLeft', { time: format.duration(Math.ceil(left / MINUTE)) })}
+      icon="timer-sand"
+      tint={left <= URGENT_FROM ? 'red' : 'amber'}
+      label={format.countdown(left)}
+    />
+  );
+}

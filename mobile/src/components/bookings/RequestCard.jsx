@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useSpanText } from '../../hooks/useSpanText';
+import { Avatar } from '../common/Avatar';
+import { Card } from '../common/Card';
+import { FactBox } from '../common/FactBox';
+import { Text } from '../common/Text';
+import { ActionButtons } from './ActionButtons';
+import { BookingPress, SelectionMark } from './BookingPress';
+import { Countdown } from './Countdown';
+import { IconLine } from './IconLine';
+import { VerdictLine } from './VerdictLine';
+
+const DECISIONS = ['accept', 'reject'];
+
+export function RequestCard({ request, actions, selection, settled }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { day, hours, ending } = useSpanText(request);
+  const { id, parent, children, addOns, returning } = request;
+  const childNames = children.map(({ name, ageMonths }) =>
+    t('bookings.childWithAge', { name, age: format.age(ageMonths) }),
+  );
+
+  return (
+    <Card role="article" aria-label={parent.displayName} padding="tight" className="gap-3">
+      <BookingPress id={id} selection={selection} className="gap-2">
+        <View className="flex-row items-center gap-3">
+          {selection?.active ? (
+            <SelectionMark chosen={selection.has(id)} />
+          ) : (
+            <Avatar name={parent.displayName} url={parent.photoUrl} size={40} />
+          )}
+          <View className="flex-1">
+            <Text variant="lead" numberOfLines={1}>
+              {parent.displayName}
+            </Text>
+            <Text variant="small" color={returning ? 'violet' : 'muted'}>
+              {t(returning ? 'bookings.returning' : 'bookings.newFamily')}
+            </Text>
+          </View>
+          <Countdown until={request.expiresAt} />
+        </View>
+        <View className="flex-row flex-wrap gap-2">
+          <FactBox
+            className="grow"
+            label={day}
+            value={hours}
+            detail={ending ?? format.duration(request.minutes)}
+          />
+          <FactBox
+            className="grow"
+            label={t('bookings.total')}
+            value={format.money(request.total)}
+            detail={t('bookings.youKeepAmount', { amount: format.money(request.providerNet) })}
+          />
+        </View>
+        <View className="gap-1">
+          <IconLine icon="baby-face-outline" lines={2} text={format.list(childNames)} />
+          {addOns.length > 0 && (
+            <IconLine
+              icon="star-plus-outline"
+              lines={1}
+              text={format.list(addOns.map(({ name }) => name))}
+            />
+          )}
+          <VerdictLine acceptance={request.acceptance} />
+        </View>
+      </BookingPress>
+      {!selection?.active && (
+        <ActionButtons
+          compact
+          offered={DECISIONS}
+          bookings={[request]}
+          actions={actions}
+          settled={settled}
+        />
+      )}
+    </Card>
+  );
+}

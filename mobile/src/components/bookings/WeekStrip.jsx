@@ -1,0 +1,81 @@
+import { datesBetween, shiftDate, weekdayOf } from '@childcare/rules/localDates';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useProfile } from '../../hooks/useProfile';
+import { classes } from '../../utils/classes';
+import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+
+function DayButton({ date, chosen, isToday, onPress }) {
+  const format = useFormat();
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={format.date(date, 'longDay')}
+      onPress={onPress}
+      className={classes(
+        'min-h-control flex-1 items-center justify-center rounded-box border active:opacity-70',
+        chosen ? 'bg-navy' : 'bg-transparent',
+        isToday ? 'border-orange' : 'border-transparent',
+      )}
+    >
+      <Text variant="caption" color={chosen ? 'white' : 'muted'} align="center">
+        {format.date(date, 'narrowWeekday')}
+      </Text>
+      <Text variant="strong" color={chosen ? 'white' : 'ink'} align="center">
+        {Number(date.slice(8))}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function WeekStrip({ date, today, onChange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data: provider } = useProfile();
+  const first = shiftDate(date, -((weekdayOf(date) - provider.weekStartsOn + 7) % 7));
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-center">
+        <Text role="heading" aria-level={2} variant="lead" className="flex-1">
+          {format.date(date, 'month')}
+        </Text>
+        {date !== today && (
+          <Button
+            compact
+            variant="link"
+            label={t('format.today')}
+            onPress={() => onChange(today)}
+          />
+        )}
+        <IconButton
+          variant="plain"
+          icon="chevron-left"
+          label={t('bookings.previousWeek')}
+          onPress={() => onChange(shiftDate(date, -7))}
+        />
+        <IconButton
+          variant="plain"
+          icon="chevron-right"
+          label={t('bookings.nextWeek')}
+          onPress={() => onChange(shiftDate(date, 7))}
+        />
+      </View>
+      <View role="radiogroup" aria-label={t('bookings.date')} className="-mx-3.5 flex-row">
+        {datesBetween(first, shiftDate(first, 6)).map((day) => (
+          <DayButton
+            key={day}
+            date={day}
+            chosen={day === date}
+            isToday={day === today}
+            onPress={() => onChange(day)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MenuRow } from '../common/MenuRow';
+import { SectionTitle } from '../common/SectionTitle';
+
+const ICONS = {
+  Earnings: 'chart-bar',
+  Wallet: 'wallet-outline',
+  Availability: 'calendar-clock-outline',
+  Services: 'tag-outline',
+  Reviews: 'star-outline',
+  Profile: 'account-outline',
+  Settings: 'cog-outline',
+};
+
+export function HomeMenu() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="gap-2">
+      <SectionTitle title={t('home.business')} />
+      {Object.entries(ICONS).map(([screen, icon]) => (
+        <MenuRow
+          key={screen}
+          icon={icon}
+          label={t(`home.menu.${screen}.label`)}
+          detail={t(`home.menu.${screen}.detail`)}
+          onPress={() => navigation.navigate(screen)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,93 @@
+import { MINUTE } from '@childcare/rules/durations';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormat } from '../../hooks/useFormat';
+import { useFromClock } from '../../hooks/useNow';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+
+function Tile({ icon, label, value, detail, urgent, small, onPress }) {
+  const format = useFormat();
+  const quiet = urgent ? 'ink' : 'muted';
+  return (
+    <Card
+      fill={urgent ? 'solidOrange' : 'cream'}
+      padding="tight"
+      className="flex-1 gap-1"
+      aria-label={format.list([label, value, detail].filter(Boolean))}
+      onPress={onPress}
+    >
+      <View className="flex-row items-start gap-1">
+        <Text variant="label" color={quiet} className="flex-1">
+          {label}
+        </Text>
+        <Icon name={icon} size={20} color={urgent ? 'ink' : 'orange-ink'} />
+      </View>
+      <View className="min-h-10 justify-center">
+        <Text variant={small ? 'lead' : 'title'} maxFontSizeMultiplier={1.5}>
+          {value}
+        </Text>
+      </View>
+      {detail ? (
+        <Text variant="small" color={quiet}>
+          {detail}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+/** Home's four figures. The one that most needs the provider is orange. */
+export function SummaryTiles({ home }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { requestCount, nextExpiresAt, todayCount, overdueCount, unreadChats, wallet } = home;
+  const urgent = ['requestCount', 'overdueCount', 'unreadChats'].find((name) => home[name] > 0);
+  const minutesLeft = useFromClock(
+    (now) => nextExpiresAt && Math.ceil((Date.parse(nextExpiresAt) - now) / MINUTE),
+  );
+
+  return (
+    <View className="gap-3">
+      <View className="flex-row gap-3">
+        <Tile
+          icon="inbox-arrow-down-outline"
+          label={t('home.requests')}
+          value={String(requestCount)}
+          detail={minutesLeft > 0 && t('bookings.timeLeft', { time: format.duration(minutesLeft) })}
+          urgent={urgent === 'requestCount'}
+          onPress={() => navigation.navigate('Requests')}
+        />
+        <Tile
+          icon="calendar-today"
+          label={t('home.today')}
+          value={String(todayCount)}
+          detail={overdueCount > 0 && t('home.overdueCount', { number: overdueCount })}
+          urgent={urgent === 'overdueCount'}
+          onPress={() => navigation.navigate('Bookings', { view: 'day' })}
+        />
+      </View>
+      <View className="flex-row gap-3">
+        <Tile
+          icon="chat-outline"
+          label={t('home.chats')}
+          value={String(unreadChats)}
+          urgent={urgent === 'unreadChats'}
+          onPress={() => navigation.navigate('Chats')}
+        />
+        <Tile
+          small
+          icon="wallet-outline"
+          label={t('home.balance')}
+          value={format.money(wallet.available).replace('\u00a0', ' ')}
+          detail={wallet.pending > 0 && t('home.pending', { amount: format.money(wallet.pending) })}
+          onPress={() => navigation.navigate('Wallet')}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+
+import { haptics } from '../services/haptics';
+
+/** Picking several of `bookings`. One that leaves the list leaves the selection. */
+export function useSelection(bookings) {
+  const [ids, setIds] = useState(null);
+  const has = (id) => ids?.includes(id) ?? false;
+  return {
+    active: ids !== null && bookings.length > 0,
+    chosen: bookings.filter(({ id }) => has(id)),
+    has,
+    choose: (wanted) => setIds(wanted.map(({ id }) => id)),
+    toggle(id) {
+      haptics.select();
+      setIds(has(id) ? ids.filter((other) => other !== id) : [...ids, id]);
+    },
+    end: () => setIds(null),
+  };
+}

@@ -1,0 +1,116 @@
+export default {
+  en: {
+    bookings: {
+      booking: 'Booking',
+      date: 'Date',
+      time: 'Time',
+      length: 'Length',
+      closedAt: 'You are closed {{times}}',
+      fullAt: 'No place is free {{times}}',
+      openHours: 'Open these hours on this date',
+      messageParent: 'Message parent',
+      addToCalendar: 'Add to calendar',
+      childrenTitle: 'Children',
+      care: {
+        allergies: 'Allergies',
+        noAllergies: 'The parent listed no allergies',
+        medical: 'Medical notes',
+        emergency: 'Emergency contact',
+        noEmergency: 'The parent gave no emergency number',
+        call: 'Call emergency contact {{name}}, {{phone}}',
+        cannotCall: 'This device cannot make calls. Dial the number on a phone.',
+        until: 'Medical and emergency details will be hidden: {{until}}',
+        hidden: {
+          untilAccepted:
+            'Allergies, medical notes and the emergency contact appear once you accept.',
+          lapsed:
+            'Medical and emergency details are hidden from 24 hours after a booking is completed.',
+          notBooked:
+            'Medical and emergency details are hidden, because this booking is not going ahead.',
+          offline:
+            'Medical and emergency details are never stored on this device. Reconnect to see them.',
+          failed:
+            'Medical and emergency details could not be loaded. The child may still have allergies.',
+          loading: 'Loading medical and emergency details…',
+        },
+      },
+      price: {
+        title: 'Price',
+        care: 'Care',
+        base: '{{price}} an hour × {{length}} × {{children}}',
+        perBooking: 'Once for the booking',
+        perHour: '{{price}} an hour × {{length}}',
+        perChild: '{{price}} × {{children}}',
+        subtotal: 'Subtotal',
+        fee: 'Platform fee ({{percent}}%)',
+        net: 'You keep',
+      },
+      payment: {
+        authorized: 'The parent’s payment is authorised',
+        captured: 'The parent’s payment is captured',
+        refunded: 'Refunded to the parent. You earn nothing from it',
+      },
+      history: 'History',
+      by: {
+        parent: 'by the parent',
+        provider: 'by you',
+        system: 'automatically',
+      },
+    },
+  },
+  ar: {
+    bookings: {
+      booking: 'الحجز',
+      date: 'التاريخ',
+      time: 'الوقت',
+      length: 'المدة',
+      closedAt: 'أنت غير متاح في: {{times}}',
+      fullAt: 'لا مكان شاغر في: {{times}}',
+      openHours: 'افتح هذه الساعات في هذا التاريخ',
+      messageParent: 'مراسلة وليّ الأمر',
+      addToCalendar: 'إضافة إلى التقويم',
+      childrenTitle: 'الأطفال',
+      care: {
+        allergies: 'الحساسية',
+        noAllergies: 'لم يذكر وليّ الأمر أي حساسية',
+        medical: 'ملاحظات طبية',
+        emergency: 'جهة اتصال للطوارئ',
+        noEmergency: 'لم يذكر وليّ الأمر رقمًا للطوارئ',
+        call: 'اتصال بجهة الطوارئ {{name}}، {{phone}}',
+        cannotCall: 'لا يمكن الاتصال من هذا الجهاز. اطلب الرقم من هاتف.',
+        until: 'تُخفى البيانات الطبية وبيانات الطوارئ: {{until}}',
+        hidden: {
+          untilAccepted: 'تظهر الحساسية والملاحظات الطبية وجهة اتصال الطوارئ بعد قبول الطلب.',
+          lapsed: 'تُخفى البيانات الطبية وبيانات الطوارئ بعد 24 ساعة من اكتمال الحجز.',
+          notBooked: 'البيانات الطبية وبيانات الطوارئ مخفية لأن هذا الحجز لم يعد قائمًا.',
+          offline:
+            'لا تُحفظ البيانات الطبية وبيانات الطوارئ على هذا الجهاز أبدًا. أعد الاتصال لعرضها.',
+          failed: 'تعذّر تحميل البيانات الطبية وبيانات الطوارئ. قد تكون لدى الطفل حساسية.',
+          loading: 'جارٍ تحميل البيانات الطبية وبيانات الطوارئ…',
+        },
+      },
+      price: {
+        title: 'السعر',
+        care: 'الرعاية',
+        base: '{{price}} للساعة × {{length}} × {{children}}',
+        perBooking: 'مرة واحدة للحجز',
+        perHour: '{{price}} للساعة × {{length}}',
+        perChild: '{{price}} × {{children}}',
+        subtotal: 'المجموع',
+        fee: 'رسوم المنصة ({{percent}}٪)',
+        net: 'صافي ربحك',
+      },
+      payment: {
+        authorized: 'تم تفويض الدفع من وليّ الأمر',
+        captured: 'تم تحصيل الدفع من وليّ الأمر',
+        refunded: 'رُدّ المبلغ إلى وليّ الأمر، ولا أرباح من هذا الحجز',
+      },
+      history: 'السجل',
+      by: {
+        parent: 'من وليّ الأمر',
+        provider: 'منك',
+        system: 'تلقائيًا',
+      },
+    },
+  },
+};

@@ -1,0 +1,52 @@
+import { transitionRefusal } from '@childcare/rules/bookingStates';
+import { occupancySteps, peakOf } from '@childcare/rules/capacity';
+import { DAY } from '@childcare/rules/durations';
+
+/** A span with its instants as numbers, which the shared rules compare. */
+export const inMilliseconds = (span) => ({
+  ...span,
+  start: Date.parse(span.start),
+  end: Date.parse(span.end),
+});
+
+/** The few fields that a row shows, from a whole booking or from an outline. */
+export const outlineOf = ({ id, start, end, status, expiresAt, ...booking }) => ({
+  id,
+  start,
+  end,
+  status,
+  expiresAt,
+  parentName: booking.parentName ?? booking.parent.displayName,
+  childCount: booking.childCount ?? booking.children?.length,
+});
+
+/** How many of the provider's midnights a span runs past. Ending at midnight passes none. */
+export const nightsOf = ({ start, end }, format) =>
+  (Date.parse(format.dayKey(Date.parse(end) - 1)) - Date.parse(format.dayKey(start))) / DAY;
+
+export const canTake = (booking, action, now) =>
+  transitionRefusal(booking, action, 'provider', now) === null &&
+  (action !== 'accept' || booking.acceptance?.ok === true);
+
+export const endsAfter = ({ end }, now) => now < Date.parse(end);
+
+/** What a provider should weigh before accepting a request that fits, gravest first. */
+export const cautionsOf = (acceptance) =>
+  acceptance?.ok
+    ? [
+        acceptance.tooManyChildren && 'children',
+        acceptance.wouldBlock.length > 0 && 'blocks',
+        acceptance.gapMinutes !== null && 'gap',
+      ].filter(Boolean)
+    : [];
+
+/** At most this many children are in care at once if all of `requests` that fit are accepted. */
+export function mostChildrenWith(requests) {
+  const fitting = requests.filter(({ acceptance }) => acceptance?.ok);
+  const spans = fitting.map((request) => inMilliseconds(outlineOf(request)));
+  const peaks = fitting.map(({ acceptance }, index) => {
+    const alreadyInCare = acceptance.peakChildren - spans[index].childCount;
+    return alreadyInCare + peakOf(occupancySteps(spans, spans[index]), 'children');
+  });
+  return Math.max(0, ...peaks);
+}
