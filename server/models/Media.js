@@ -1,6 +1,3 @@
-import mongoose from 'mongoose';
-
-import { connection } from '../database/connection.js';
 import { defineModel, listOf } from './defineModel.js';
 
 /** An upload. Its bytes are in GridFS under the same id. */
@@ -20,13 +17,3 @@ export const Media = defineModel(
   },
   [[{ ownerId: 1, purgeAt: 1 }], [{ purgeAt: 1 }, { sparse: true }]],
 );
-
-let bucket;
-
-export const mediaBytes = () => (bucket ??= new mongoose.mongo.GridFSBucket(connection.db));
-
-/** Unlike GridFS's own delete, it may run twice, and on a file that was never finished. */
-export async function removeMediaBytes(id) {
-  await connection.db.collection('fs.files').deleteOne({ _id: id });
-  await connection.db.collection('fs.chunks').deleteMany({ files_id: id });
-}

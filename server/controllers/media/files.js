@@ -1,12 +1,10 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-
 import { DAY } from '#rules/durations';
-import { Media, mediaBytes } from '../../models/Media.js';
+import { readBytes, writeBytes } from '../../database/fileBytes.js';
+import { Media } from '../../models/Media.js';
 import { fieldRefusal, found, Refusal } from '../../utils/Refusal.js';
 import { readToken, signToken } from '../auth/tokens.js';
 import { mediaUrlOf } from './attachments.js';
-import { inspectUpload } from './inspect.js';
+import { inspectUpload } from './inspector.js';
 
 const UNATTACHED = { keptFor: DAY, files: 500, bytes: 200 * 2 ** 20 };
 
@@ -26,7 +24,7 @@ export async function storeUpload(actor, { file }) {
   const purgeAt = Date.now() + UNATTACHED.keptFor;
   const media = await Media.create({ ...facts, ownerId: actor.id, purgeAt });
   await checkAllowance(media);
-  await pipeline(createReadStream(path), mediaBytes().openUploadStream(media.id, { id: media.id }));
+  await writeBytes(media.id, path);
   return { url: mediaUrlOf(media.id), kind: media.kind };
 }
 
@@ -37,12 +35,11 @@ function mayRead(reader, { ownerId, uses, purgeAt }) {
   return uses.some((use) => isAhead(use.until) && names.some((name) => use.readers.includes(name)));
 }
 
-/** The Media, with `open({start, end})`, a stream of those bytes, both included. */
+/** The Media, with `open({start, end})`, which yields those bytes, both included. */
 export async function openMedia(reader, { id }) {
   const media = await Media.findById(id).lean();
   found(media && mayRead(reader, media));
-  const open = ({ start, end }) => mediaBytes().openDownloadStream(id, { start, end: end + 1 });
-  return { ...media, open };
+  return { ...media, open: (range) => readBytes(id, range) };
 }
 
 export async function signLink(actor, { id }) {

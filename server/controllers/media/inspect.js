@@ -1,6 +1,8 @@
 import { open } from 'node:fs/promises';
 
-import AsyncLock from 'async-lock';
+import { fileTypeFromFile } from 'file-type';
+import createReader from 'mediainfo.js';
+import sharp from 'sharp';
 
 import { isVideoTooLong, MAX_PHOTO_EDGE, MAX_VIDEO_SECONDS } from '#rules/media';
 import { fieldRefusal } from '../../utils/Refusal.js';
@@ -9,7 +11,7 @@ import { fieldRefusal } from '../../utils/Refusal.js';
 const MAX_MEGAPIXELS = { streamed: 65, held: 13 };
 const PDF_TAIL_BYTES = 2048;
 
-const turns = new AsyncLock({ maxPending: Infinity });
+sharp.cache(false);
 
 const refusal = (code, values) => fieldRefusal('file', code, values);
 
@@ -24,8 +26,6 @@ async function withFile(path, work) {
 
 /** Writing the pixels anew leaves all metadata behind, so they are turned upright first. */
 async function rewriteImage({ path }) {
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
   const damaged = () => Promise.reject(refusal('image_damaged'));
   const image = sharp(path, { limitInputPixels: false, failOn: 'error' });
 
@@ -39,6 +39,7 @@ async function rewriteImage({ path }) {
     .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })
+    .timeout({ seconds: 30 })
     .toFile(storedPath)
     .catch(damaged);
   return {
@@ -59,7 +60,6 @@ async function checkPdf(file) {
 }
 
 async function checkVideo(file) {
-  const { default: createReader } = await import('mediainfo.js');
   const reader = await createReader();
   const { media } = await withFile(file.path, (read) =>
     reader.analyzeData(file.size, read),
@@ -91,12 +91,10 @@ const INSPECTORS = {
  * Judges an upload by its content alone. Resolves to what is to be stored: `{kind, mime, path,
  * size}`, and a photo's `width` and `height`.
  */
-export async function inspectUpload({ path, size }) {
+export default async function inspect({ path, size }) {
   if (size === 0) throw refusal('file_empty');
-  const { fileTypeFromFile } = await import('file-type');
   const { mime = '' } = (await fileTypeFromFile(path)) ?? {};
   if (mime.startsWith('image/hei')) throw refusal('file_heic');
   if (!INSPECTORS[mime]) throw refusal('file_type');
-  // One at a time, so that memory does not grow with the number of uploads under way.
-  return turns.acquire('decoder', () => INSPECTORS[mime]({ path, size, mime }));
+  return INSPECTORS[mime]({ path, size, mime });
 }

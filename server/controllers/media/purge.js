@@ -1,4 +1,5 @@
-import { Media, removeMediaBytes } from '../../models/Media.js';
+import { removeBytes } from '../../database/fileBytes.js';
+import { Media } from '../../models/Media.js';
 
 const FILES_PER_SWEEP = 50;
 
@@ -12,7 +13,7 @@ export async function purgeMedia() {
     // Without an owner it can no longer be attached while its bytes are going.
     const { matchedCount } = await Media.updateOne({ _id, ...due }, DISOWN);
     if (matchedCount === 0) continue;
-    await removeMediaBytes(_id);
+    await removeBytes(_id);
     await Media.deleteOne({ _id });
   }
   return files.length === FILES_PER_SWEEP;
