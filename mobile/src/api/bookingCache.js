@@ -25,6 +25,10 @@ export function refreshBookings() {
 
 /** Shows a new status at once, ahead of the refetch. `change` is `{id, status}` or a booking. */
 export function noteBookingChange({ children, ...change }) {
+  refreshBookings();
+  // Nothing returns to being a request, so this event can only be late or about a new one.
+  if (change.status === 'requested') return;
+
   const hasLeft = ({ id, status }) => id === change.id && status !== change.status;
   queryClient.setQueriesData({ queryKey: ['bookings'] }, (list) => {
     if (!list?.pages.some(({ items }) => items.some(hasLeft))) return undefined;
@@ -35,7 +39,6 @@ export function noteBookingChange({ children, ...change }) {
     return { ...list, pages };
   });
   queryClient.setQueryData(['booking', change.id], (shown) => shown && { ...shown, ...change });
-  refreshBookings();
 }
 
 /** A booking from the most recently synced list that has it. Lists hold no medical data. */

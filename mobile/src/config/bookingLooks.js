@@ -17,3 +17,5 @@ export const ACTION_LOOKS = {
   start: { variant: 'primary', icon: 'play-outline' },
   complete: { variant: 'navy', icon: 'check-all' },
 };
+
+export const DECISIONS = ['accept', 'reject'];

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
+import { DECISIONS } from '../config/bookingLooks';
 import { serverNow } from '../stores/clock';
 import { canTake } from '../utils/bookings';
-
-const OFFERED = ['accept', 'reject'];
 
 /**
  * Starts the flow that a notification's button asked for, once, on the server's own verdict.
@@ -13,7 +12,7 @@ const OFFERED = ['accept', 'reject'];
 export function useNotificationAction(action, query, actions) {
   const navigation = useNavigation();
   const answered = query.isPaused || !(query.isPending || query.isFetching);
-  const ready = OFFERED.includes(action) && answered;
+  const ready = DECISIONS.includes(action) && answered;
 
   const start = useEffectEvent(() => {
     navigation.setParams({ action: undefined });

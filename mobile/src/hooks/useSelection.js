@@ -5,9 +5,10 @@ import { haptics } from '../services/haptics';
 /** Picking several of `bookings`. One that leaves the list leaves the selection. */
 export function useSelection(bookings) {
   const [ids, setIds] = useState(null);
+  if (ids && bookings.length === 0) setIds(null);
   const has = (id) => ids?.includes(id) ?? false;
   return {
-    active: ids !== null && bookings.length > 0,
+    active: ids !== null,
     chosen: bookings.filter(({ id }) => has(id)),
     has,
     choose: (wanted) => setIds(wanted.map(({ id }) => id)),

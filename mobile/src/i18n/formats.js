@@ -7,6 +7,7 @@ export default {
       dayAndTime: '{{day}}, {{time}}',
       twoUnits: '{{larger}} {{smaller}}',
       comma: ', ',
+      range: '{{start}}\u00a0–\u00a0{{end}}',
       minutes_one: '{{count}} min',
       minutes_other: '{{count}} min',
       hours_one: '{{count}} h',
@@ -28,6 +29,8 @@ export default {
       dayAndTime: '{{day}}، {{time}}',
       twoUnits: '{{larger}} و{{smaller}}',
       comma: '، ',
+      // Without the mark, a range that stands alone would run the other way from one among words.
+      range: '\u200f{{start}}\u00a0–\u00a0{{end}}',
       minutes_zero: '{{count}} دقيقة',
       minutes_one: 'دقيقة',
       minutes_two: 'دقيقتان',

@@ -53,6 +53,7 @@ function calendarFormats(t, locale, timeZone) {
   const write = (when, style, inLocale = locale) =>
     intlFormat(inLocale, isLocalDate(when) ? 'UTC' : timeZone, style).format(new Date(when));
   const time = (when) => write(when, 'time');
+  const clockRange = ({ start, end }) => t('format.range', { start, end });
 
   function dayKey(when) {
     const [month, date, year] = write(when, 'digits', 'en-US').split('/');
@@ -73,7 +74,8 @@ function calendarFormats(t, locale, timeZone) {
     day,
     date: (when, style = 'date') => write(when, style),
     dayTime: (when, now) => t('format.dayAndTime', { day: day(when, now), time: time(when) }),
-    timeRange: (start, end) => `${time(start)}\u00a0–\u00a0${time(end)}`,
+    clockRange,
+    timeRange: (start, end) => clockRange({ start: time(start), end: time(end) }),
     weekday: (number, style = 'weekday') => write(shiftDate(A_MONDAY, number - 1), style),
   };
 }

@@ -13,8 +13,6 @@ export const USUAL_HOURS = { start: '09:00', end: '17:00' };
 
 export const weekFrom = (first) => [0, 1, 2, 3, 4, 5, 6].map((day) => ((first - 1 + day) % 7) + 1);
 
-export const rangeText = ({ start, end }) => `${start}\u00a0–\u00a0${end}`;
-
 /** A first guess at another range: two hours, an hour after the last one ends. */
 export function rangeAfter(rows) {
   if (rows.length === 0) return USUAL_HOURS;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
-import { rangeText } from '../../utils/hours';
 import { Button } from '../common/Button';
 import { MenuRow } from '../common/MenuRow';
 import { Text } from '../common/Text';
@@ -27,7 +26,9 @@ export function ExceptionList({ hours: { exceptions, today }, onEdit }) {
             icon={closed ? 'calendar-remove-outline' : 'calendar-clock-outline'}
             tint={closed ? 'red' : 'green'}
             label={[...new Set([span.first, span.last])].map(dayText).join(' – ')}
-            detail={closed ? t('availability.closed') : format.list(span.ranges.map(rangeText))}
+            detail={
+              closed ? t('availability.closed') : format.list(span.ranges.map(format.clockRange))
+            }
             onPress={() => onEdit(span)}
           />
         );

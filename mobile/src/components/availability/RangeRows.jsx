@@ -17,7 +17,7 @@ function RangeRow({ row, number, error, nextDay, onChange, onRemove }) {
   const split = isSplitNight(row);
   const timeField = (edge) => (
     <TimeField
-      className="flex-1"
+      className="min-w-32 flex-1"
       label={t(`availability.${edge}`)}
       name={t('availability.ofRange', { edge: t(`availability.${edge}`), number })}
       end={edge === 'end'}
@@ -35,7 +35,7 @@ function RangeRow({ row, number, error, nextDay, onChange, onRemove }) {
         error ? 'border-danger bg-red-tint' : 'border-transparent bg-transparent',
       )}
     >
-      <View className="flex-row items-end gap-2">
+      <View className="flex-row flex-wrap items-end justify-end gap-x-2">
         {timeField('start')}
         {timeField('end')}
         <IconButton

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { classes } from '../../utils/classes';
-import { rangeText, weekFrom } from '../../utils/hours';
+import { weekFrom } from '../../utils/hours';
 import { placeOn } from '../../utils/timeAxis';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -17,7 +17,8 @@ function WeekdayRow({ weekday, ranges, ruled, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const name = format.weekday(weekday);
-  const hours = ranges.length > 0 ? format.list(ranges.map(rangeText)) : t('availability.closed');
+  const hours =
+    ranges.length > 0 ? format.list(ranges.map(format.clockRange)) : t('availability.closed');
   return (
     <Pressable
       role="button"

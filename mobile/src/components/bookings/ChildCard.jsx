@@ -63,18 +63,25 @@ function CareNotes({ child: { allergies, medicalNotes, emergencyName, emergencyP
   );
 }
 
-export function ChildCard({ child, withCareNotes }) {
+export function ChildName({ child }) {
   const format = useFormat();
   return (
+    <View className="flex-row items-center gap-3">
+      <IconChip icon="baby-face-outline" size={40} />
+      <Text variant="lead" className="flex-1">
+        {child.name}
+      </Text>
+      <Text color="muted">{format.age(child.ageMonths)}</Text>
+    </View>
+  );
+}
+
+/** A child with their medical and emergency data. */
+export function ChildCard({ child }) {
+  return (
     <Card padding="tight" className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <IconChip icon="baby-face-outline" size={40} />
-        <Text variant="lead" className="flex-1">
-          {child.name}
-        </Text>
-        <Text color="muted">{format.age(child.ageMonths)}</Text>
-      </View>
-      {withCareNotes && <CareNotes child={child} />}
+      <ChildName child={child} />
+      <CareNotes child={child} />
     </Card>
   );
 }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useFromClock } from '../../hooks/useNow';
 import { useOnline } from '../../stores/connection';
+import { Card } from '../common/Card';
 import { Note } from '../common/Note';
 import { SectionTitle } from '../common/SectionTitle';
-import { ChildCard } from './ChildCard';
+import { ChildCard, ChildName } from './ChildCard';
 
 /** Why medical and emergency data is not on screen, or null when it is. */
 function whyHidden(booking, { windowOpen, online, failed }) {
@@ -29,15 +30,19 @@ export function ChildrenSection({ booking, failed }) {
   return (
     <>
       <SectionTitle title={t('bookings.childrenTitle')} />
-      {booking.children.map((child) => (
-        <ChildCard key={child.id} child={child} withCareNotes={!hidden} />
-      ))}
-      {hidden && (
-        <Note
-          tint={windowOpen ? 'amber' : 'navy'}
-          icon="shield-lock-outline"
-          message={t(`bookings.care.hidden.${hidden}`)}
-        />
+      {hidden ? (
+        <Card padding="tight" className="gap-3">
+          {booking.children.map((child) => (
+            <ChildName key={child.id} child={child} />
+          ))}
+          <Note
+            tint={windowOpen ? 'amber' : 'navy'}
+            icon="shield-lock-outline"
+            message={t(`bookings.care.hidden.${hidden}`)}
+          />
+        </Card>
+      ) : (
+        booking.children.map((child) => <ChildCard key={child.id} child={child} />)
       )}
       {!hidden && until && (
         <Note

@@ -68,7 +68,7 @@ export function DayCalendar() {
       empty={{ icon: 'calendar-blank-outline', message: t('bookings.empty.day') }}
       renderItem={(booking) => (
         <BookingRow booking={booking}>
-          <View className="mx-2 h-1.5 rounded-full bg-page">
+          <View className="mx-3 h-1.5 rounded-full bg-page">
             <TimeBar
               axis={axis}
               span={booking}

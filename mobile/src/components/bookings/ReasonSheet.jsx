@@ -1,6 +1,6 @@
 import { REASON_CODES } from '@childcare/rules/bookingStates';
 import { REASON_INPUTS } from '@childcare/rules/inputs/bookings';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useInputForm } from '../../hooks/useInputForm';
@@ -20,12 +20,11 @@ export function ReasonSheet({ step: { action, bookings }, actions }) {
   const online = useOnline();
   const form = useInputForm(REASON_INPUTS[action], { reason: '' });
   const { control } = form;
-  const { field: preset } = useController({ control, name: 'reasonCode' });
-  const typed = useWatch({ control, name: 'reason' });
+  const { reason: typed, reasonCode: preset } = useWatch({ control });
   const count = bookings.length;
 
   function choose(code) {
-    preset.onChange(code);
+    form.setValue('reasonCode', code === preset ? undefined : code);
     form.clearErrors();
   }
 
@@ -54,7 +53,7 @@ export function ReasonSheet({ step: { action, bookings }, actions }) {
         <ChoicePills
           label={t('bookings.presets')}
           options={REASON_CODES[action].map((value) => ({ value, label: t(`reasons.${value}`) }))}
-          value={preset.value}
+          value={preset}
           onChange={choose}
         />
       </FieldFrame>

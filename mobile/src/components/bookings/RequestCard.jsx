@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { DECISIONS } from '../../config/bookingLooks';
 import { useFormat } from '../../hooks/useFormat';
 import { useSpanText } from '../../hooks/useSpanText';
 import { Avatar } from '../common/Avatar';
@@ -13,11 +14,13 @@ import { Countdown } from './Countdown';
 import { IconLine } from './IconLine';
 import { VerdictLine } from './VerdictLine';
 
-const DECISIONS = ['accept', 'reject'];
+// Below this, the parent's name needs the room.
+const WIDTH_FOR_AVATAR = 360;
 
 export function RequestCard({ request, actions, selection, settled }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
   const { day, hours, ending } = useSpanText(request);
   const { id, parent, children, addOns, returning } = request;
   const childNames = children.map(({ name, ageMonths }) =>
@@ -28,9 +31,8 @@ export function RequestCard({ request, actions, selection, settled }) {
     <Card role="article" aria-label={parent.displayName} padding="tight" className="gap-3">
       <BookingPress id={id} selection={selection} className="gap-2">
         <View className="flex-row items-center gap-3">
-          {selection?.active ? (
-            <SelectionMark chosen={selection.has(id)} />
-          ) : (
+          {selection?.active && <SelectionMark chosen={selection.has(id)} />}
+          {!selection?.active && width / fontScale >= WIDTH_FOR_AVATAR && (
             <Avatar name={parent.displayName} url={parent.photoUrl} size={40} />
           )}
           <View className="flex-1">
@@ -51,7 +53,7 @@ export function RequestCard({ request, actions, selection, settled }) {
             detail={ending ?? format.duration(request.minutes)}
           />
           <FactBox
-            className="grow"
+            className="grow-[3] basis-28"
             label={t('bookings.total')}
             value={format.money(request.total)}
             detail={t('bookings.youKeepAmount', { amount: format.money(request.providerNet) })}

@@ -87,7 +87,7 @@ export function TimeChart({ axis, timeline, request, clashes = [], summary }) {
 
   return (
     <View accessible role="img" aria-label={summary} className="gap-1">
-      <View className="mx-2 gap-1">
+      <View className="mx-3 gap-1">
         {request && (
           <View className="h-3">
             {bars([request], classes('top-0 min-w-1 rounded-sm', SWATCHES.request))}
@@ -100,7 +100,7 @@ export function TimeChart({ axis, timeline, request, clashes = [], summary }) {
             <Mark key={tick} axis={axis} at={tick} className="inset-y-0 w-px bg-white" />
           ))}
           {bars(timeline.occupancy, SWATCHES.booked, (step) => ({ height: heightOf(step) }))}
-          {request && bars([request], 'top-0 border-x-2 border-orange bg-orange/20')}
+          {request && bars([request], 'top-0 border-x-2 border-orange')}
           {axis.start < now && now < axis.end && !request && (
             <Mark axis={axis} at={now} className="inset-y-0 w-0.5 bg-orange" />
           )}

@@ -65,7 +65,11 @@ export function WeekStrip({ date, today, onChange }) {
           onPress={() => onChange(shiftDate(date, 7))}
         />
       </View>
-      <View role="radiogroup" aria-label={t('bookings.date')} className="-mx-3.5 flex-row">
+      <View
+        role="radiogroup"
+        aria-label={t('bookings.date')}
+        className="w-full min-w-[308px] flex-row self-center"
+      >
         {datesBetween(first, shiftDate(first, 6)).map((day) => (
           <DayButton
             key={day}

@@ -49,7 +49,12 @@ export function WhenCard({ booking }) {
         label={t('bookings.length')}
         value={format.duration(booking.minutes)}
       />
-      {booking.status === 'requested' && <RequestTimeline request={booking} />}
+      {booking.status === 'requested' && (
+        <>
+          <DetailRow icon="cash" label={t('bookings.total')} value={format.money(booking.total)} />
+          <RequestTimeline request={booking} />
+        </>
+      )}
     </Card>
   );
 }

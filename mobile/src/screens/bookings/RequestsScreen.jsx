@@ -8,6 +8,7 @@ import { SelectButton, SelectionBar } from '../../components/bookings/SelectionB
 import { IconButton } from '../../components/common/IconButton';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { DECISIONS } from '../../config/bookingLooks';
 import { useBookingActions } from '../../hooks/useBookingActions';
 import { useRequests } from '../../hooks/useBookings';
 import { useProfile } from '../../hooks/useProfile';
@@ -16,7 +17,6 @@ import { useSettled } from '../../hooks/useSettled';
 import { useOnline } from '../../stores/connection';
 
 const OTHER_ORDER = { newest: 'expiring', expiring: 'newest' };
-const DECISIONS = ['accept', 'reject'];
 
 /** Why the list is empty, and the screen on which to do something about it. */
 function emptinessOf({ status, paused }) {
