@@ -3,3 +3,4 @@ export * from './app.js';
 export { screenshot } from './page.js';
 export * from './signIn.js';
 export * from './files.js';
+export * from './bookings.js';

@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import {
+  acceptedBooking,
+  approvedProvider,
+  becomesDisabled,
+  button,
+  cardOf,
+  eventually,
+  launchApp,
+  MINUTE,
+  ok,
+  parentWithChildren,
+  riyadh,
+  sheetOf,
+  statusOf,
+} from './support/index.js';
+
+const app = await launchApp();
+after(app.stop);
+const { server } = app;
+
+const CARE_NOTES = {
+  birthDate: '2023-06-15',
+  allergies: 'Sesame and kiwi',
+  medicalNotes: 'Carries an inhaler',
+  emergencyName: 'Aunt Maha',
+  emergencyPhone: '+966501234567',
+};
+const reem = await parentWithChildren(server, [CARE_NOTES], { displayName: 'Reem' });
+const huda = await parentWithChildren(server, 1, { displayName: 'Huda' });
+
+/** All that the browser keeps for the app, as one text. */
+async function everythingStored(page) {
+  const lasting = await page.context().storageState({ indexedDB: true });
+  const rest = await page.evaluate(async () => {
+    const kept = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    const replies = (await Promise.all(kept.map((cache) => cache.matchAll()))).flat();
+    const bodies = await Promise.all(replies.map((reply) => reply.text()));
+    return [{ ...sessionStorage }, history.state, bodies];
+  });
+  return JSON.stringify([lasting, rest]);
+}
+
+test('medical and emergency data is shown but never stored, and offline says why', async (t) => {
+  const provider = await approvedProvider(server);
+  const booking = await acceptedBooking(reem, provider);
+  const page = await app.open(t, { as: provider, path: `bookings/${booking.id}` });
+  await page.getByText(CARE_NOTES.allergies).waitFor();
+  await button(page, 'Call emergency contact Aunt Maha, +966501234567').waitFor();
+
+  // Once this later booking is in the offline copy, the copy was written with the notes on screen.
+  const later = await acceptedBooking(huda, provider, { start: riyadh('2027-02-01 15:00') });
+  await eventually(async () => (await everythingStored(page)).includes(later.id));
+  const stored = await everythingStored(page);
+  assert.deepEqual(
+    Object.values(CARE_NOTES).filter((secret) => stored.includes(secret)),
+    [],
+  );
+
+  await button(page, 'Back').click();
+  await cardOf(page, 'Reem').waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('status').filter({ hasText: 'Offline' }).first().waitFor();
+  await cardOf(page, 'Reem').getByRole('button').click();
+  await page.getByText('never stored on this device').waitFor();
+  await page.getByText('Lina').waitFor();
+  assert.equal(await page.getByText(CARE_NOTES.allergies).count(), 0);
+  await becomesDisabled(button(page, 'Cancel'));
+
+  await page.context().setOffline(false);
+  await page.getByText(CARE_NOTES.allergies).waitFor();
+  await ok(reem.post(`/parent/bookings/${booking.id}/cancel`, { reason: 'Plans changed' }));
+  await page.getByText(CARE_NOTES.allergies).waitFor({ state: 'hidden' });
+});
+
+test('Start opens 15 minutes ahead, and completing early asks first', async (t) => {
+  const provider = await approvedProvider(server);
+  const booking = await acceptedBooking(reem, provider, { start: riyadh('2027-02-01 09:00') });
+  const page = await app.open(t, { as: provider, path: `bookings/${booking.id}` });
+  await page.getByText('Start opens: Today, 08:45').waitFor();
+  assert.equal(await button(page, 'Start').isDisabled(), true);
+
+  await server.clock.set(riyadh('2027-02-01 08:45'));
+  await page.reload();
+  await button(page, 'Start').click();
+  await button(page, 'Complete').click();
+  await sheetOf(page).getByText('Complete before the end time?').waitFor();
+  assert.equal(await statusOf(provider, booking), 'active');
+  await button(sheetOf(page), 'Complete').click();
+  await page.getByRole('listitem').getByText('Completed').waitFor();
+  assert.equal(await statusOf(provider, booking), 'completed');
+});
+
+test('a centre sees what is overdue on Home, then starts and completes many', async (t) => {
+  const provider = await approvedProvider(server, { capacity: 10 });
+  const start = riyadh('2027-02-01 12:00');
+  const due = [
+    await acceptedBooking(reem, provider, { start }),
+    await acceptedBooking(huda, provider, { start }),
+  ];
+  const later = await acceptedBooking(reem, provider, { start: riyadh('2027-02-01 18:00') });
+  await server.clock.set(Date.parse(start) + 5 * MINUTE);
+  const page = await app.open(t, { as: provider });
+  await cardOf(page, 'Huda').getByText('Should have started').waitFor();
+  await button(page, 'Today’s bookings, 3, 2 overdue').click();
+  await page.getByText('At the busiest: 2 of 10 places, 2 children').waitFor();
+
+  for (const [segment, selectAll, action] of [
+    ['Upcoming', 'Select all due (2)', 'Start'],
+    ['Active', 'Select all (2)', 'Complete'],
+  ]) {
+    await page.getByRole('radio', { name: segment }).click();
+    await button(page, 'Select several').click();
+    await button(page, selectAll).click();
+    await button(page, action).click();
+    await button(sheetOf(page), action).click();
+    await sheetOf(page).getByText('2 of 2 done').waitFor();
+    await button(sheetOf(page), 'Done').click();
+  }
+  const statuses = await Promise.all([...due, later].map((one) => statusOf(provider, one)));
+  assert.deepEqual(statuses, ['completed', 'completed', 'accepted']);
+});
