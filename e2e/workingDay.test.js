@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 
 import {
@@ -73,6 +74,23 @@ test('medical and emergency data is shown but never stored, and offline says why
   await page.getByText(CARE_NOTES.allergies).waitFor();
   await ok(reem.post(`/parent/bookings/${booking.id}/cancel`, { reason: 'Plans changed' }));
   await page.getByText(CARE_NOTES.allergies).waitFor({ state: 'hidden' });
+});
+
+test('an accepted booking goes to the calendar without child data, and opens its chat', async (t) => {
+  const provider = await approvedProvider(server);
+  const booking = await acceptedBooking(reem, provider, { start: riyadh('2027-02-02 09:00') });
+  const page = await app.open(t, { as: provider, path: `bookings/${booking.id}` });
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Add to calendar').click(),
+  ]);
+  const event = await readFile(await download.path(), 'utf8');
+  assert.equal(download.suggestedFilename(), 'booking.ics');
+  assert.match(event, /DTSTART:20270202T060000Z/);
+  assert.doesNotMatch(event, /Lina|Sesame/);
+
+  await button(page, 'Message parent').click();
+  await page.waitForURL((url) => url.pathname.endsWith(booking.conversationId));
 });
 
 test('Start opens 15 minutes ahead, and completing early asks first', async (t) => {

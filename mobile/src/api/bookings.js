@@ -1,5 +1,6 @@
 import { MAX_COUNT } from '@childcare/rules/limits';
 
+import { readFileBytes } from './files';
 import { http } from './http';
 import { postOnce } from './postOnce';
 
@@ -10,6 +11,8 @@ export const readBookings = (filter, cursor) =>
   http.get('/bookings', { params: { ...filter, cursor, limit: MAX_COUNT.capacity } });
 
 export const readBooking = (id) => http.get(pathOf(id));
+
+export const readCalendarFile = (id) => readFileBytes(`${pathOf(id)}/calendar.ics`);
 
 export const readTimeline = (date, days) => http.get('/timeline', { params: { date, days } });
 

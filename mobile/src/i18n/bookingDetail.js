@@ -10,6 +10,7 @@ export default {
       openHours: 'Open these hours on this date',
       messageParent: 'Message parent',
       addToCalendar: 'Add to calendar',
+      notShared: 'The calendar file could not be shared.',
       childrenTitle: 'Children',
       care: {
         allergies: 'Allergies',
@@ -69,6 +70,7 @@ export default {
       openHours: 'افتح هذه الساعات في هذا التاريخ',
       messageParent: 'مراسلة وليّ الأمر',
       addToCalendar: 'إضافة إلى التقويم',
+      notShared: 'تعذّرت مشاركة ملف التقويم.',
       childrenTitle: 'الأطفال',
       care: {
         allergies: 'الحساسية',

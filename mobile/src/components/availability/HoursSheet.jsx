@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEditHours } from '../../hooks/useAvailability';
 import { useOnline } from '../../stores/connection';
-import { OfflineHint } from '../bookings/OfflineHint';
+import { OfflineHint } from '../common/OfflineHint';
 import { Sheet } from '../common/Sheet';
 import { SubmitButton } from '../common/SubmitButton';
 

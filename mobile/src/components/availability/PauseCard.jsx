@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { usePauseRequests } from '../../hooks/useAvailability';
 import { useOnline } from '../../stores/connection';
-import { OfflineHint } from '../bookings/OfflineHint';
 import { Card } from '../common/Card';
+import { OfflineHint } from '../common/OfflineHint';
 import { SwitchRow } from '../common/SwitchRow';
 
 export function PauseCard({ paused }) {

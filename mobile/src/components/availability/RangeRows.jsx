@@ -6,9 +6,9 @@ import { View } from 'react-native';
 
 import { classes } from '../../utils/classes';
 import { rangeAfter } from '../../utils/hours';
-import { IconLine } from '../bookings/IconLine';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
+import { IconLine } from '../common/IconLine';
 import { Text } from '../common/Text';
 import { TimeField } from '../common/TimeField';
 

@@ -7,9 +7,9 @@ import { showToast } from '../../stores/toast';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { IconChip } from '../common/IconChip';
+import { IconLine } from '../common/IconLine';
 import { Note } from '../common/Note';
 import { Text } from '../common/Text';
-import { IconLine } from './IconLine';
 
 function EmergencyCall({ name, phone }) {
   const { t } = useTranslation();

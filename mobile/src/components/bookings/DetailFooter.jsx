@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useFromClock } from '../../hooks/useNow';
 import { useSettled } from '../../hooks/useSettled';
+import { IconLine } from '../common/IconLine';
+import { OfflineHint } from '../common/OfflineHint';
 import { ActionButtons } from './ActionButtons';
-import { IconLine } from './IconLine';
-import { OfflineHint } from './OfflineHint';
 
 export function DetailFooter({ booking, offered, actions }) {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { Card } from '../common/Card';
+import { IconLine } from '../common/IconLine';
 import { SectionTitle } from '../common/SectionTitle';
 import { Text } from '../common/Text';
-import { IconLine } from './IconLine';
 
 function PriceLine({ label, detail, amount, variant = 'body' }) {
   return (

@@ -4,7 +4,7 @@ import { useSettled } from '../../hooks/useSettled';
 import { haptics } from '../../services/haptics';
 import { useOnline } from '../../stores/connection';
 import { ConfirmSheet } from '../common/ConfirmSheet';
-import { OfflineHint } from './OfflineHint';
+import { OfflineHint } from '../common/OfflineHint';
 
 /** A yes-or-no step of an action. Yes sends it, with `reason` if the action needs one. */
 export function QuestionSheet({ actions, reason, disabled, children, ...sheet }) {

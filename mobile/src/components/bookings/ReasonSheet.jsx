@@ -8,11 +8,11 @@ import { useOnline } from '../../stores/connection';
 import { ChoicePills } from '../common/ChoicePills';
 import { FieldFrame } from '../common/FieldFrame';
 import { Note } from '../common/Note';
+import { OfflineHint } from '../common/OfflineHint';
 import { Sheet } from '../common/Sheet';
 import { SubmitButton } from '../common/SubmitButton';
 import { TextField } from '../common/TextField';
 import { NamedBookings } from './NamedBookings';
-import { OfflineHint } from './OfflineHint';
 
 /** Asks why, for Reject and Cancel: a preset, free text or both. */
 export function ReasonSheet({ step: { action, bookings }, actions }) {

@@ -7,11 +7,11 @@ import { useSpanText } from '../../hooks/useSpanText';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { FactBox } from '../common/FactBox';
+import { IconLine } from '../common/IconLine';
 import { Text } from '../common/Text';
 import { ActionButtons } from './ActionButtons';
 import { BookingPress, SelectionMark } from './BookingPress';
 import { Countdown } from './Countdown';
-import { IconLine } from './IconLine';
 import { VerdictLine } from './VerdictLine';
 
 // Below this, the parent's name needs the room.

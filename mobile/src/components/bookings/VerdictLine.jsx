@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/useProfile';
 import { cautionsOf } from '../../utils/bookings';
 import { joinFacts } from '../../utils/joinFacts';
-import { IconLine } from './IconLine';
+import { IconLine } from '../common/IconLine';
 
 /** Whether a request fits, at a glance: yes, yes with a catch, or why not. */
 export function VerdictLine({ acceptance }) {

@@ -6,10 +6,10 @@ import { useBookingActions } from '../../hooks/useBookingActions';
 import { useSettled } from '../../hooks/useSettled';
 import { ActionSheets } from '../bookings/ActionSheets';
 import { BookingRow } from '../bookings/BookingRow';
-import { IconLine } from '../bookings/IconLine';
-import { OfflineHint } from '../bookings/OfflineHint';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { IconLine } from '../common/IconLine';
+import { OfflineHint } from '../common/OfflineHint';
 import { SectionTitle } from '../common/SectionTitle';
 
 // Few enough that a busy centre still reaches the menu below.
@@ -22,6 +22,7 @@ export function Agenda({ home: { agenda, overdue, overdueCount, todayCount } }) 
   const late = overdue.slice(0, MOST_ROWS);
   const rest = agenda.filter(({ id }) => !late.some((one) => one.id === id)).slice(0, MOST_ROWS);
   const shown = [...late, ...rest];
+  const shownOfToday = agenda.filter(({ id }) => shown.some((one) => one.id === id));
   const actions = useBookingActions(shown);
   const settled = useSettled(shown.map(({ id, status }) => id + status).join());
   const seeAll = (number, view) => (
@@ -56,7 +57,7 @@ export function Agenda({ home: { agenda, overdue, overdueCount, todayCount } }) 
       )}
       <View className="gap-2">
         <SectionTitle title={t('home.agenda')}>
-          {todayCount > rest.length && seeAll(todayCount, 'day')}
+          {todayCount > shownOfToday.length && seeAll(todayCount, 'day')}
         </SectionTitle>
         {rest.map((booking) => (
           <BookingRow key={booking.id} {...{ booking, actions, settled }} />

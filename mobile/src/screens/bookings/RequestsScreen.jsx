@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheets } from '../../components/bookings/ActionSheets';
-import { OfflineHint } from '../../components/bookings/OfflineHint';
 import { RequestCard } from '../../components/bookings/RequestCard';
 import { SelectButton, SelectionBar } from '../../components/bookings/SelectionBar';
 import { IconButton } from '../../components/common/IconButton';
+import { OfflineHint } from '../../components/common/OfflineHint';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { DECISIONS } from '../../config/bookingLooks';

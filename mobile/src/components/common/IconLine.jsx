@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 export function IconLine({ icon, text, color, variant = 'small', lines }) {
   return (
