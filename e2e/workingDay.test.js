@@ -93,6 +93,19 @@ test('an accepted booking goes to the calendar without child data, and opens its
   await page.waitForURL((url) => url.pathname.endsWith(booking.conversationId));
 });
 
+test('cancelling with a preset reason refunds the parent and hides the care notes', async (t) => {
+  const provider = await approvedProvider(server);
+  const booking = await acceptedBooking(reem, provider);
+  const page = await app.open(t, { as: provider, path: `bookings/${booking.id}` });
+  await page.getByText(CARE_NOTES.allergies).waitFor();
+  await button(page, 'Cancel').click();
+  await page.getByRole('radio', { name: 'Illness' }).click();
+  await button(page, 'Cancel booking').click();
+  await page.getByRole('listitem').getByText('Illness').waitFor();
+  await page.getByText('Refunded to the parent').waitFor();
+  assert.equal(await page.getByText(CARE_NOTES.allergies).count(), 0);
+});
+
 test('Start opens 15 minutes ahead, and completing early asks first', async (t) => {
   const provider = await approvedProvider(server);
   const booking = await acceptedBooking(reem, provider, { start: riyadh('2027-02-01 09:00') });
@@ -123,6 +136,7 @@ test('a centre sees what is overdue on Home, then starts and completes many', as
   const page = await app.open(t, { as: provider });
   await cardOf(page, 'Huda').getByText('Should have started').waitFor();
   await button(page, 'Today’s bookings, 3, 2 overdue').click();
+  await page.getByText('Open 00:00 – 24:00').waitFor();
   await page.getByText('At the busiest: 2 of 10 places, 2 children').waitFor();
 
   for (const [segment, selectAll, action] of [

@@ -42,7 +42,7 @@ function CareNotes({ child: { allergies, medicalNotes, emergencyName, emergencyP
     <>
       {allergies ? (
         <Note tint="red" icon="alert" title={t('bookings.care.allergies')}>
-          <Text variant="lead" color="red" className="-mt-2">
+          <Text variant="lead" color="red">
             {allergies}
           </Text>
         </Note>
@@ -51,7 +51,7 @@ function CareNotes({ child: { allergies, medicalNotes, emergencyName, emergencyP
       )}
       {medicalNotes ? (
         <Note icon="medical-bag" title={t('bookings.care.medical')}>
-          <Text className="-mt-2">{medicalNotes}</Text>
+          <Text>{medicalNotes}</Text>
         </Note>
       ) : null}
       {emergencyPhone ? (

@@ -21,7 +21,12 @@ function DaySummary({ axis, timeline }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { open, occupancy, capacity } = timeline;
-  const hours = open.map(({ start, end }) => format.timeRange(start, end));
+  const hours = open.map(({ start, end }) =>
+    format.clockRange({
+      start: format.time(start),
+      end: end === timeline.end ? '24:00' : format.time(end),
+    }),
+  );
   const opening = hours[0]
     ? t('bookings.openAt', { times: format.list(hours) })
     : t('bookings.closedAllDay');

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { DECISIONS } from '../../config/bookingLooks';
 import { useFormat } from '../../hooks/useFormat';
 import { useSpanText } from '../../hooks/useSpanText';
+import { breakable } from '../../utils/breakable';
 import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
 import { FactBox } from '../common/FactBox';
@@ -55,7 +56,7 @@ export function RequestCard({ request, actions, selection, settled }) {
           <FactBox
             className="grow-[3] basis-28"
             label={t('bookings.total')}
-            value={format.money(request.total)}
+            value={breakable(format.money(request.total))}
             detail={t('bookings.youKeepAmount', { amount: format.money(request.providerNet) })}
           />
         </View>

@@ -43,13 +43,14 @@ function Refused({ request }) {
   const format = useFormat();
   const { message, closed, full, filledBy } = request.acceptance;
   const spansDays = nightsOf(request, format) > 0;
-  const spans = (closed ?? full ?? []).map(({ start, end }) => {
-    const hours = format.timeRange(start, end);
-    return spansDays ? `${format.date(start, 'shortWeekday')} ${hours}` : hours;
-  });
-  const evidence = t(closed ? 'bookings.closedAt' : 'bookings.fullAt', {
-    times: format.list(spans),
-  });
+  const spans = closed ?? full ?? [];
+  const withDay = (time) => `${format.date(time, 'shortWeekday')} ${format.time(time)}`;
+  const onOwnLine = ({ start, end }) =>
+    `\n${format.clockRange({ start: withDay(start), end: withDay(end) })}`;
+  const times = spansDays
+    ? spans.map(onOwnLine).join('')
+    : format.list(spans.map(({ start, end }) => format.timeRange(start, end)));
+  const evidence = t(closed ? 'bookings.closedAt' : 'bookings.fullAt', { times });
   return (
     <Note tint="red" icon="close-circle" title={message} message={spans[0] && evidence}>
       {closed && <OpenHoursButton id={request.id} />}

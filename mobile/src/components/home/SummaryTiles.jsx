@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useFromClock } from '../../hooks/useNow';
+import { breakable } from '../../utils/breakable';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -83,7 +84,7 @@ export function SummaryTiles({ home }) {
           small
           icon="wallet-outline"
           label={t('home.balance')}
-          value={format.money(wallet.available).replace('\u00a0', ' ')}
+          value={breakable(format.money(wallet.available))}
           detail={wallet.pending > 0 && t('home.pending', { amount: format.money(wallet.pending) })}
           onPress={() => navigation.navigate('Wallet')}
         />

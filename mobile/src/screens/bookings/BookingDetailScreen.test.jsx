@@ -57,6 +57,13 @@ describe('a notification’s button', () => {
   });
 });
 
+test('closed hours across midnight are named with their days', async () => {
+  const closed = [{ start: '2027-02-02T19:00:00Z', end: '2027-02-02T22:00:00Z' }];
+  const acceptance = { ok: false, message: 'Outside your working hours', closed };
+  await show({ start: '2027-02-02T17:00:00Z', end: closed[0].end, acceptance });
+  expect(await screen.findByText('You are closed Tue 22:00 – Wed 01:00')).toBeOnTheScreen();
+});
+
 test('the emergency number is one tap to call, until the window closes on the open screen', async () => {
   const child = { id: 'child-1', name: 'Lina', ageMonths: 43, allergies: 'Peanuts' };
   await show({

@@ -81,6 +81,18 @@ describe('a request card', () => {
   });
 });
 
+test('the list can be put in order of expiry', async () => {
+  const orders = [];
+  const list = ({ params }) => {
+    orders.push(params.order);
+    return { items: [requestWith()], nextCursor: null };
+  };
+  await show({}, { 'GET /bookings': list });
+  await press('Show expiring first');
+  await screen.findByText('Expiring first');
+  expect([orders[0], orders.at(-1)]).toEqual(['newest', 'expiring']);
+});
+
 describe('deciding', () => {
   test('a double tap accepts once, and a haptic confirms it', async () => {
     const success = jest.spyOn(haptics, 'success');
