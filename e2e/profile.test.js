@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import {
   ALWAYS_OPEN,
   approvedProvider,
+  chooseFile,
   completedBooking,
   draftProvider,
   eventually,
@@ -24,10 +25,7 @@ const tap = (scope, name) => scope.getByRole('button', { name, exact: true }).cl
 const shows = (page, text) => page.getByText(text, { exact: true }).waitFor();
 
 async function attach(page, source, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, source)]);
-  const uploaded = page.waitForResponse('**/media');
-  await chooser.setFiles(file);
-  await uploaded;
+  await Promise.all([page.waitForResponse('**/media'), chooseFile(page, source, file)]);
 }
 
 test('acceptance check 2: incomplete submission', async (t) => {

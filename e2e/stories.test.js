@@ -20,7 +20,7 @@ const { server } = app;
 
 const button = (page, name) => page.getByRole('button', { name });
 
-/** A second of moving colours, filmed by the browser. */
+/** Three seconds of moving colours, filmed by the browser. */
 const filmClip = (page) =>
   page.evaluate(async () => {
     const canvas = document.createElement('canvas');
@@ -31,7 +31,7 @@ const filmClip = (page) =>
     const parts = [];
     recorder.ondataavailable = ({ data }) => data.size > 0 && parts.push(data);
     recorder.start(100);
-    for (let hue = 0; parts.length < 10; hue += 5) {
+    for (let hue = 0; parts.length < 30; hue += 5) {
       brush.fillStyle = `hsl(${hue} 80% 60%)`;
       brush.fillRect(0, 0, canvas.width, canvas.height);
       await new Promise(requestAnimationFrame);
@@ -71,6 +71,7 @@ test('a photo story survives a failed upload, reaches its audience and counts a 
   await button(page, /Finger painting/).click();
   const viewer = page.getByRole('main').filter({ has: button(page, 'Close') });
   await viewer.getByText('Seen by 0 of 1').waitFor();
+  await viewer.getByRole('img', { name: 'Photo' }).waitFor();
   assert.equal(await shownWidth(viewer), 2048);
 
   assert.deepEqual(await allItems(other, '/parent/stories'), []);
@@ -79,7 +80,7 @@ test('a photo story survives a failed upload, reaches its audience and counts a 
   await viewer.getByText('Seen by 1 of 1').waitFor();
 });
 
-test('a video story is converted, posted and played', async (t) => {
+test('a video story is converted, posted and played, and one cut short is refused', async (t) => {
   const [provider, parent] = [await approvedProvider(server), await parentWithChildren(server)];
   await acceptedBooking(parent, provider);
   const page = await app.open(t, { as: provider, path: 'stories' });
@@ -93,5 +94,11 @@ test('a video story is converted, posted and played', async (t) => {
   const player = page.locator('video[src*="/signed"]');
   await eventually(() => player.evaluate((video) => video.currentTime > 0));
   const [{ mediaUrl }] = await allItems(parent, '/parent/stories');
-  assert.equal((await parent.get(mediaUrl)).headers['content-type'], 'video/mp4');
+  const { headers, body } = await parent.get(mediaUrl);
+  assert.equal(headers['content-type'], 'video/mp4');
+
+  await page.goto('stories/new');
+  const cut = body.subarray(0, body.length / 3);
+  await chooseFile(page, 'Library', { name: 'cut.mp4', mimeType: 'video/mp4', buffer: cut });
+  await page.getByText('This video is damaged or incomplete').waitFor();
 });

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { Camera } from 'expo-camera';
 import { useState } from 'react';
 
@@ -5,6 +6,7 @@ import { chooseDocument, PHOTO_TYPES } from '../services/media/documents';
 import { failAs } from '../services/media/FileProblem';
 import { askForLibrary, chooseFromLibrary } from '../services/media/library';
 import { prepareFile } from '../services/media/prepare';
+import { UPLOADS } from './useUpload';
 
 const IDLE = {};
 
@@ -14,6 +16,11 @@ const IDLE = {};
  */
 export function useFilePicker({ videos = false, pdfs = false, onPicked }) {
   const [state, setState] = useState(IDLE);
+  const onProgress = (progress) => setState({ preparing: true, progress });
+  const { mutateAsync: prepare } = useMutation({
+    mutationKey: UPLOADS,
+    mutationFn: (chosen) => prepareFile(chosen, { pdfs, onProgress }),
+  });
 
   const attempt = (step) =>
     step()
@@ -23,8 +30,7 @@ export function useFilePicker({ videos = false, pdfs = false, onPicked }) {
   async function accept(chosen) {
     if (!chosen) return setState(IDLE);
     setState({ preparing: true });
-    const onProgress = (progress) => setState({ preparing: true, progress });
-    const file = await prepareFile(chosen, { pdfs, onProgress });
+    const file = await prepare(chosen);
     setState(IDLE);
     await onPicked(file);
   }

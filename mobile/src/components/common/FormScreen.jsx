@@ -3,7 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../stores/toast';
-import { useIsUploading } from '../media/UploadField';
+import { useIsUploading } from '../../hooks/useUpload';
 import { LeaveGuard } from './LeaveGuard';
 import { Screen } from './Screen';
 import { SubmitButton } from './SubmitButton';

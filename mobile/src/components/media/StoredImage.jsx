@@ -9,7 +9,7 @@ export const FillImage = ({ source, label = '', fit = 'cover' }) =>
   source ? (
     <Image
       source={source}
-      alt={label}
+      accessibilityLabel={label}
       accessible={Boolean(label)}
       contentFit={fit}
       style={StyleSheet.absoluteFill}

@@ -1,10 +1,10 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useUpload } from '../../hooks/useUpload';
+import { UPLOADS, useUpload } from '../../hooks/useUpload';
 import { classes } from '../../utils/classes';
 import { Button } from '../common/Button';
 import { FieldFrame } from '../common/FieldFrame';
@@ -13,11 +13,6 @@ import { Text } from '../common/Text';
 import { FilePicker } from './FilePicker';
 import { Picture } from './Picture';
 import { TransferBar } from './TransferBar';
-
-const UPLOADS = ['upload'];
-
-/** Whether an UploadField is still sending, so that its form can hold back its submit button. */
-export const useIsUploading = () => useIsMutating({ mutationKey: UPLOADS }) > 0;
 
 function Preview({ file, url, kind, round, label }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { SubmitButton } from '../../components/common/SubmitButton';
-import { useIsUploading } from '../../components/media/UploadField';
+import { useIsUploading } from '../../hooks/useUpload';
 import { AboutFields } from '../../components/profile/AboutFields';
 import { RegionFields } from '../../components/profile/RegionFields';
 import { useOnboarding } from '../../hooks/useOnboarding';

@@ -10,6 +10,7 @@ import { TextField } from '../../components/common/TextField';
 import { TransferBar } from '../../components/media/TransferBar';
 import { AudienceFields, StoryFileField } from '../../components/stories/StoryFields';
 import { useNewStory } from '../../hooks/useNewStory';
+import { useIsUploading } from '../../hooks/useUpload';
 import { haptics } from '../../services/haptics';
 import { useOnline } from '../../stores/connection';
 import { showToast } from '../../stores/toast';
@@ -18,6 +19,7 @@ export default function NewStoryScreen({ navigation }) {
   const { t } = useTranslation();
   const online = useOnline();
   const { form, audience, publish, progress } = useNewStory();
+  const preparing = useIsUploading();
   const { control } = form;
   const { isDirty, isSubmitting, errors } = useFormState({ control });
   const nobody = audience.data?.length === 0;
@@ -45,7 +47,7 @@ export default function NewStoryScreen({ navigation }) {
       <SubmitButton
         form={form}
         label={t(errors.root?.server ? 'common.retry' : 'stories.post')}
-        disabled={!online || !audience.data?.length}
+        disabled={!online || preparing || !audience.data?.length}
         onSubmit={post}
       />
     </>

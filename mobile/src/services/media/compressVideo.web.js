@@ -38,6 +38,7 @@ export async function compressVideo({ uri }, onProgress) {
 
   const converted = new Blob([target.buffer], { type: 'video/mp4' });
   // A file that was cut short converts without complaint, to a shorter video.
-  if ((await lengthOf(read(converted))) < seconds - 1) throw new FileProblem('video_damaged');
+  const stated = (await input.getDurationFromMetadata()) ?? seconds;
+  if ((await lengthOf(read(converted))) < stated - 1) throw new FileProblem('video_damaged');
   return URL.createObjectURL(converted);
 }
