@@ -1,3 +1,4 @@
+import './lib/stopWithNpm.js';
 import { runExpo } from './lib/expo.js';
 
 process.env.HOST = '0.0.0.0';

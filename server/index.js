@@ -62,6 +62,5 @@ try {
   await stop();
   exitWithError(error);
 }
-await stopSignal;
-await stop();
-process.exit(0);
+// Not awaited: a script that imports this file goes on once the server listens.
+stopSignal.then(stop).then(() => process.exit(0));
