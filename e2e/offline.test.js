@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { approvedProvider, eventually, launchApp, MINUTE, ok } from './support/index.js';
+import {
+  approvedProvider,
+  eventually,
+  launchApp,
+  MINUTE,
+  ok,
+  parentWithChildren,
+  requestBooking,
+} from './support/index.js';
 
 const app = await launchApp();
 after(app.stop);
@@ -19,10 +27,12 @@ const shellIsKept = (page) =>
     return (await Promise.all(needed.map((url) => caches.match(url)))).every(Boolean);
   });
 
-test('a cold start with the server down shows the last synced list, then catches up', async (t) => {
+test('a cold start with the server down shows the last synced lists, then catches up', async (t) => {
   const provider = await approvedProvider(server, { services: [MEALS] });
-  const page = await app.open(t, { as: provider, path: 'services' });
-  await page.getByText('Warm lunch').waitFor();
+  await requestBooking(await parentWithChildren(server), provider);
+  const page = await app.open(t, { as: provider, path: 'requests' });
+  await eventually(async () => (await storageOf(page)).includes('acceptance'));
+  await page.goto('services');
   await eventually(async () => (await storageOf(page)).includes('Warm lunch'));
   await eventually(() => shellIsKept(page));
 
@@ -33,6 +43,10 @@ test('a cold start with the server down shows the last synced list, then catches
   const banner = cold.getByRole('status').filter({ hasText: 'Offline' });
   await banner.waitFor();
   await cold.getByText('Warm lunch').waitFor();
+  await cold.goto('requests');
+  await banner.waitFor();
+  const request = cold.getByRole('article', { name: 'Test Parent' });
+  assert.ok(await request.getByRole('button', { name: 'Accept' }).isDisabled());
   await cold.goto('reviews');
   await cold.getByText('This has not been synced to this device yet').waitFor();
 

@@ -1,6 +1,15 @@
-// Metro bundles whole modules. These two would add 90 kB, gzipped, of data that we never read.
+// Metro bundles whole packages. These parts would add over 100 kB, gzipped, that nothing uses.
 const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
-const { dirname, join } = require('node:path');
+const { dirname, join, sep } = require('node:path');
+
+// Each is only re-exported by its package, never called by it.
+const UNUSED = [
+  {
+    within: '/node_modules/zod/',
+    imports: /\/(locales\/index|compile|serialize|deserialize|from-json-schema)\.js$/,
+  },
+  { within: '/node_modules/react-i18next/', imports: /\/(Icu)?Trans(WithoutContext)?\.js$/ },
+];
 
 const ICON_TABLE = 'glyphmaps/MaterialCommunityIcons.json';
 const USED_ICONS = join(__dirname, 'node_modules/.used-icons/table.json');
@@ -26,8 +35,8 @@ function writeUsedIcons() {
 writeUsedIcons();
 
 exports.resolveLighter = (context, request, platform) => {
-  // Our own catalogues word every problem, so zod's translations go unused.
-  if (request === '../locales/index.js' && /[\\/]zod[\\/]/.test(context.originModulePath)) {
+  const origin = context.originModulePath.replaceAll(sep, '/');
+  if (UNUSED.some(({ within, imports }) => origin.includes(within) && imports.test(request))) {
     return { type: 'empty' };
   }
   // In development the whole table stays, so that a new icon needs no restart.

@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { CATALOGUES } from './catalogues';
+import './pluralRules';
 
 /** Each language under its own name, so that it can be found from the other. */
 export const LANGUAGES = [
