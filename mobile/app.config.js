@@ -15,6 +15,7 @@ module.exports = {
   android: {
     package: 'app.childcare.provider',
     allowBackup: false,
+    permissions: ['SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
@@ -47,5 +48,7 @@ module.exports = {
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
+    ['expo-notifications', { color: colors.navy, icon: './assets/monochrome.png' }],
+    'expo-background-task',
   ],
 };

@@ -19,8 +19,8 @@ module.exports = {
       borderRadius: { box: '14px', control: '18px', card: '24px', bar: '28px' },
       spacing: { touch: '44px', control: '54px', gutter: '20px' },
       maxWidth: { content: '640px' },
-      boxShadow: { card: `0px 6px 16px ${colors.navy}14` },
-      elevation: { card: 2 },
+      boxShadow: { card: `0px 6px 16px ${colors.navy}14`, banner: `0px 10px 28px ${colors.ink}55` },
+      elevation: { card: 2, banner: 12 },
     },
   },
 };

@@ -27,7 +27,7 @@ const inboxRoutes = [
       after: typedInteger(z.int()).optional(),
       unread: z.stringbool().optional(),
     }),
-    reply: pageOf(notificationReply, { unreadCount: count, seenSeq: count }),
+    reply: pageOf(notificationReply, { unreadCount: count, lastSeq: count }),
     run: listNotifications,
   },
   {

@@ -11,6 +11,7 @@ import common from './common';
 import formats from './formats';
 import home from './home';
 import media from './media';
+import notifications from './notifications';
 import onboarding from './onboarding';
 import profile from './profile';
 import reviews from './reviews';
@@ -31,6 +32,7 @@ export const CATALOGUES = [
   formats,
   home,
   media,
+  notifications,
   onboarding,
   problems,
   profile,

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 
+import { AlertBanner } from '../components/notifications/AlertBanner';
 import { useChatLive } from '../hooks/useChatLive';
 import { useLiveBookings } from '../hooks/useLiveBookings';
 import { useLiveConnection } from '../hooks/useLiveConnection';
 import { useProfileLive } from '../hooks/useProfileLive';
+import { notifier } from '../services/notifications/notifier';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
 /** Mounted above every screen while a provider is signed in. Each area listens from here. */
@@ -12,6 +14,7 @@ export function WhileSignedIn() {
   useChatLive();
   useProfileLive();
   useLiveBookings();
+  useEffect(() => notifier.register(), []);
 
   // Fetched now, every screen opens at once and also offline. One that fails is tried when opened.
   useEffect(() => {
@@ -20,5 +23,5 @@ export function WhileSignedIn() {
     );
   }, []);
 
-  return null;
+  return <AlertBanner />;
 }

@@ -34,6 +34,8 @@ export const STACK_SCREENS = [
   // Money
 
   // Notifications
+  screen('Notifications', 'notifications', () => import('../screens/notifications/NotificationsScreen')),
+  screen('NotificationSettings', 'settings/notifications', () => import('../screens/notifications/NotificationSettingsScreen')),
 
   // Chat and stories
   screen('Conversation', 'chats/:id', () => import('../screens/chat/ConversationScreen')),

@@ -26,7 +26,7 @@ export async function listNotifications(actor, query) {
   return {
     ...presentPage(page, (notification) => presentNotification(notification, actor)),
     unreadCount: inbox.unread,
-    seenSeq: inbox.seenSeq,
+    lastSeq: inbox.seq,
   };
 }
 

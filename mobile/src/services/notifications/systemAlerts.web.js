@@ -1,0 +1,48 @@
+import { directionOf, i18n } from '../../i18n/i18n';
+import { isInForeground } from '../foreground';
+import { answerButtons, isAnswerable, tapDataOf } from './systemNotice';
+import { startTimers } from './timers';
+
+// Neither exists on a page served over plain HTTP, nor in Safari's tabs on an iPhone.
+const workers = window.Notification && navigator.serviceWorker;
+
+let stopTimers = () => {};
+
+async function show(notice) {
+  const registration = await workers.register('/app/alerts-worker.js');
+  await workers.ready;
+  await registration.showNotification(notice.title, {
+    body: notice.body,
+    // Another tab's copy is replaced rather than doubled.
+    tag: notice.id,
+    lang: i18n.language,
+    dir: directionOf(i18n.language),
+    data: tapDataOf(notice),
+    actions: isAnswerable(notice) ? answerButtons() : [],
+  });
+}
+
+/** The browser's notifications. A page cannot open the browser's settings. */
+export const systemAlerts = {
+  openSettings: null,
+  show,
+  ask: () => Notification.requestPermission(),
+
+  async permission() {
+    if (!workers) return 'unsupported';
+    return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+  },
+
+  async schedule(reminders) {
+    stopTimers();
+    stopTimers = startTimers(reminders, (reminder) => !isInForeground() && show(reminder));
+  },
+
+  async dismiss(matches) {
+    const registration = await workers?.getRegistration('/app/');
+    const shown = (await registration?.getNotifications()) ?? [];
+    shown.filter(({ data }) => matches(data)).forEach((notification) => notification.close());
+  },
+
+  onTap: (handler) => workers?.addEventListener('message', ({ data }) => handler(data)),
+};
