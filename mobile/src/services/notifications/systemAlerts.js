@@ -55,8 +55,8 @@ export const systemAlerts = {
 
   async permission() {
     const { granted, status, canAskAgain } = await System.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'undetermined' : status;
+    // Android 13 says `denied` before it has asked, and `granted: true` when switched off later.
+    return canAskAgain && !granted ? 'undetermined' : status;
   },
 
   async ask() {
@@ -71,7 +71,7 @@ export const systemAlerts = {
     const type = System.SchedulableTriggerInputTypes.DATE;
     for (const reminder of reminders) {
       // iOS refuses a date that has passed.
-      if (reminder.at > Date.now() + 1000) await raise(reminder, { type, date: reminder.at });
+      if (reminder.at > Date.now() + 2000) await raise(reminder, { type, date: reminder.at });
     }
   },
 
