@@ -1,3 +1,5 @@
+self.importScripts('alert-taps.js');
+
 // The network always comes first, so an update is never held back. The page fills the cache.
 const { scope } = self.registration;
 

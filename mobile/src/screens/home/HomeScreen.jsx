@@ -9,6 +9,8 @@ import { HomeBand } from '../../components/home/HomeBand';
 import { HomeMenu } from '../../components/home/HomeMenu';
 import { StatusBanner } from '../../components/home/StatusBanner';
 import { SummaryTiles } from '../../components/home/SummaryTiles';
+import { Bell } from '../../components/notifications/Bell';
+import { PermissionNote } from '../../components/notifications/PermissionNote';
 import { useHome } from '../../hooks/useHome';
 import { useProfile } from '../../hooks/useProfile';
 
@@ -16,10 +18,16 @@ export default function HomeScreen() {
   const { data: provider } = useProfile();
   // No event says that a booking has become overdue or that the day has turned.
   const query = useHome({ refetchInterval: useIsFocused() && MINUTE });
+  const band = (
+    <HomeBand provider={provider}>
+      <Bell count={query.data?.unreadNotifications} />
+    </HomeBand>
+  );
 
   return (
-    <Screen band={<HomeBand provider={provider} />} onRefresh={query.refetch}>
+    <Screen band={band} onRefresh={query.refetch}>
       <StatusBanner provider={provider} />
+      <PermissionNote onHome inviting={provider.status !== 'draft'} />
       {query.isRefetchError && <RefreshProblem error={query.error} onRetry={query.refetch} />}
       <QueryState query={query}>
         {(home) => (

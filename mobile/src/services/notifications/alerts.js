@@ -11,6 +11,9 @@ const MOST_SYSTEM_ALERTS_AT_ONCE = 3;
 const deservesAlert = ({ alert, causedHere, read, outcome }) =>
   alert && !causedHere && !read && !outcome;
 
+// The phone raises a release by itself, on time.
+const hasNoReminder = ({ textKey }) => textKey !== 'earning_released';
+
 /** What is already on screen gets no banner, but is still felt. */
 export function alertInApp(notices, missed) {
   const unseen = notices.filter((notice) => !isTargetInFront(notice));
@@ -31,7 +34,7 @@ async function alertInSystem(notices, missed) {
 /** Raises a banner in the foreground, and the system's own notifications otherwise. */
 export async function raiseAlerts(items, { missed }) {
   const wanted = items.filter(deservesAlert);
-  if (!isInForeground()) return alertInSystem(wanted, missed);
+  if (!isInForeground()) return alertInSystem(wanted.filter(hasNoReminder), missed);
   markReadSoon(items.filter((item) => !item.read && isTargetInFront(item)).map(({ id }) => id));
   alertInApp(wanted, missed);
 }

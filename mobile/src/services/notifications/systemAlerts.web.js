@@ -4,13 +4,13 @@ import { answerButtons, isAnswerable, tapDataOf } from './systemNotice';
 import { startTimers } from './timers';
 
 // Neither exists on a page served over plain HTTP, nor in Safari's tabs on an iPhone.
-const workers = window.Notification && navigator.serviceWorker;
+// A development build runs no service worker.
+const workers = !__DEV__ && window.Notification ? navigator.serviceWorker : undefined;
 
 let stopTimers = () => {};
 
 async function show(notice) {
-  const registration = await workers.register('/app/alerts-worker.js');
-  await workers.ready;
+  const registration = await workers.ready;
   await registration.showNotification(notice.title, {
     body: notice.body,
     // Another tab's copy is replaced rather than doubled.

@@ -1,4 +1,4 @@
-// Only a service worker's notifications can have buttons, or outlive their tab. It caches nothing.
+// Part of the service worker, whose notifications alone can have buttons or outlive their tab.
 
 async function openApp(tap) {
   const tabs = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
