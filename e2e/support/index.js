@@ -4,3 +4,4 @@ export { screenshot } from './page.js';
 export * from './signIn.js';
 export * from './files.js';
 export * from './bookings.js';
+export * from './alerts.js';

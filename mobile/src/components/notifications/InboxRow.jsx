@@ -25,7 +25,13 @@ export function InboxRow({ item, onOpen, onRead }) {
   const { icon, tint } = lookOf(item);
 
   return (
-    <Card fill={read ? 'white' : 'unread'} padding="none" className="flex-row items-center">
+    <Card
+      role="article"
+      aria-label={title}
+      fill={read ? 'white' : 'unread'}
+      padding="none"
+      className="flex-row items-center"
+    >
       <Pressable
         role="button"
         onPress={() => onOpen(item)}
