@@ -15,6 +15,7 @@ export default {
       accept: 'Accept',
       reject: 'Reject',
       toAnswer: 'left to answer',
+      latest: 'Latest: {{title}}',
       whileAway: 'While you were away',
       kinds: {
         request: 'New requests',
@@ -63,8 +64,8 @@ export default {
       sendTest: 'Send me a test',
       testSent: 'Test sent',
       testTexted: 'Test sent, here and as a message',
-      textMe: 'Text me if I miss one',
-      mailMe: 'E-mail me if I miss one',
+      textMe: 'Text me what I miss',
+      mailMe: 'E-mail me what I miss',
       fallbackDetail:
         'A request or cancellation that you have not seen after 30 seconds is sent to {{to}}.',
       noGateway: 'This service cannot send messages to your account.',
@@ -95,6 +96,7 @@ export default {
       accept: 'قبول',
       reject: 'رفض',
       toAnswer: 'متبقية للرد',
+      latest: 'آخرها: {{title}}',
       whileAway: 'أثناء غيابك',
       kinds: {
         request: 'الطلبات الجديدة',

@@ -25,46 +25,41 @@ export function InboxRow({ item, onOpen, onRead }) {
   const { icon, tint } = lookOf(item);
 
   return (
-    <Card
-      role="article"
-      aria-label={title}
-      fill={read ? 'white' : 'unread'}
-      padding="none"
-      className="flex-row items-center"
-    >
+    <Card role="article" aria-label={title} fill={read ? 'white' : 'unread'} padding="none">
       <Pressable
         role="button"
         onPress={() => onOpen(item)}
-        className={classes(
-          'flex-1 flex-row items-center gap-3 py-2.5 ps-3 active:opacity-70',
-          read && 'pe-4',
-        )}
+        className="flex-row items-center gap-3 px-3 py-2.5 active:opacity-70"
       >
-        <IconChip icon={icon} tint={tint} />
+        <View className="rounded-control bg-white p-1">
+          <IconChip icon={icon} tint={tint} size={38} />
+        </View>
         <View className="flex-1">
           <Text variant={read ? 'body' : 'strong'} numberOfLines={2}>
             {title}
           </Text>
-          {body ? (
-            <Text variant="small" color="muted">
-              {body}
-            </Text>
-          ) : null}
-          <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
-            {expiresAt && <RequestState outcome={outcome} expiresAt={expiresAt} />}
-            <Text variant="caption" color="muted">
-              {format.time(createdAt)}
-            </Text>
+          <View className={classes('gap-0.5', !read && 'pe-8')}>
+            {body ? (
+              <Text variant="small" color="muted">
+                {body}
+              </Text>
+            ) : null}
+            <View className="flex-row flex-wrap items-center gap-x-2">
+              {expiresAt && <RequestState outcome={outcome} expiresAt={expiresAt} />}
+              <Text variant="caption" color="muted">
+                {format.time(createdAt)}
+              </Text>
+            </View>
           </View>
         </View>
       </Pressable>
       {!read && (
         <IconButton
-          icon="check-circle-outline"
+          icon="check"
           variant="plain"
           label={t('notifications.markRead', { title })}
           onPress={() => onRead(item)}
-          className="me-1"
+          className="absolute bottom-1 end-1"
         />
       )}
     </Card>

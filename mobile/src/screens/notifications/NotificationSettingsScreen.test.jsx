@@ -26,8 +26,8 @@ test('a toggle saves only itself, and one that fails is taken back with the reas
   await waitFor(() => expect(toggle('Messages')).not.toBeChecked());
   expect(calls.at(-1).body).toEqual({ kinds: { message: false } });
 
-  await press('E-mail me if I miss one', 'switch');
+  await press('E-mail me what I miss', 'switch');
   await screen.findByText(/could not reach the server/);
-  await waitFor(() => expect(toggle('E-mail me if I miss one')).toBeChecked());
+  await waitFor(() => expect(toggle('E-mail me what I miss')).toBeChecked());
   expect(toggle('Messages')).not.toBeChecked();
 });

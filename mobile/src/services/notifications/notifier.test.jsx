@@ -15,6 +15,7 @@ import { PermissionNote } from '../../components/notifications/PermissionNote';
 import { endSession } from '../../stores/session';
 import { navigationRef, openScreen } from '../navigator';
 import { notifier } from './notifier';
+import { checkPermission } from './permission';
 import { prepareAlerts } from './prepareAlerts';
 
 jest.mock('expo-haptics');
@@ -51,6 +52,7 @@ function SignedIn() {
 
 async function start(options) {
   store({ read: true });
+  await checkPermission();
   await renderScreen(<SignedIn />, options);
   await waitFor(() => expect(seenUpTo()).toBe(1));
 }

@@ -19,7 +19,10 @@ export function summarise(items, missed) {
     kind: oneKind ? newest.kind : undefined,
     refId: oneKind && items.every(({ refId }) => refId === newest.refId) ? newest.refId : undefined,
     title: oneKind && !missed ? lines[0] : heading,
-    body: oneKind && !missed ? newest.title : lines.join(i18n.t('format.comma')),
+    body:
+      oneKind && !missed
+        ? i18n.t('notifications.latest', { title: newest.title })
+        : lines.join(i18n.t('format.comma')),
     expiresAt: items.map(({ expiresAt }) => expiresAt).sort()[0],
   };
 }
