@@ -1,3 +1,4 @@
+import { ANSWER_WITHIN } from '@childcare/rules/bookingStates';
 import { MINUTE } from '@childcare/rules/durations';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,8 @@ const URGENT_FROM = 15 * MINUTE;
 export function Countdown({ until }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const left = Math.max(0, Date.parse(until) - useNow());
+  // Our reading of the server's clock lags a little, which shows on a request just made.
+  const left = Math.min(ANSWER_WITHIN, Math.max(0, Date.parse(until) - useNow()));
   return (
     <Pill
       accessible

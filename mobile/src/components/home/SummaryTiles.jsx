@@ -1,3 +1,4 @@
+import { ANSWER_WITHIN } from '@childcare/rules/bookingStates';
 import { MINUTE } from '@childcare/rules/durations';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +50,8 @@ export function SummaryTiles({ home }) {
   const { requestCount, nextExpiresAt, todayCount, overdueCount, unreadChats, wallet } = home;
   const urgent = ['requestCount', 'overdueCount', 'unreadChats'].find((name) => home[name] > 0);
   const minutesLeft = useFromClock(
-    (now) => nextExpiresAt && Math.ceil((Date.parse(nextExpiresAt) - now) / MINUTE),
+    (now) =>
+      nextExpiresAt && Math.ceil(Math.min(ANSWER_WITHIN, Date.parse(nextExpiresAt) - now) / MINUTE),
   );
 
   return (

@@ -1,3 +1,6 @@
+import { MAX_COUNT } from '@childcare/rules/limits';
+
+import { readNotifications } from '../../api/notifications';
 import { addToBanner, dropFromBanner } from '../../stores/alerts';
 import { isInForeground } from '../foreground';
 import { haptics } from '../haptics';
@@ -43,6 +46,16 @@ export async function raiseAlerts(items, { missed }) {
 export function withdrawRead({ ids, all }) {
   dropFromBanner(({ id }) => all || ids.includes(id));
   return systemAlerts.dismiss(({ id }) => all || ids.includes(id));
+}
+
+/** After a gap, takes back what was read or answered elsewhere. An empty tray costs no call. */
+export function withdrawOutdated() {
+  let unread;
+  return systemAlerts.dismiss(async ({ id, seq }) => {
+    if (!seq) return false;
+    unread ??= readNotifications({ unread: true, limit: MAX_COUNT.page });
+    return !(await unread).items.some((item) => item.id === id && !item.outcome);
+  });
 }
 
 /** Takes back a request's alert and reminders once it no longer waits for an answer. */

@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { readNotifications, sendRead, sendSeen } from '../../api/notifications';
 import { usePermissionStore } from '../../stores/alerts';
+import { useConnectionStore } from '../../stores/connection';
 import { currentSession, wipeAtSignOut } from '../../stores/session';
 import { coalesce } from '../../utils/coalesce';
 import { isInForeground, onForeground } from '../foreground';
 import { navigationRef, openScreen } from '../navigator';
 import { onSocketEvent } from '../socket';
-import { withdrawRead, withdrawRequest } from './alerts';
+import { withdrawOutdated, withdrawRead, withdrawRequest } from './alerts';
 import { startBackgroundFetch } from './backgroundFetch';
 import { createInboxSync } from './inboxSync';
 import { checkPermission } from './permission';
@@ -52,7 +53,12 @@ wipeAtSignOut(() => {
 /** Fetches and announces whatever this device has not heard, and renews its reminders. */
 export async function fetchMissed() {
   await checkPermission();
-  await Promise.all([currentInbox().catchUp(), syncReminders(), sendReadMarks()]);
+  await Promise.all([
+    currentInbox().catchUp(),
+    syncReminders(),
+    sendReadMarks(),
+    withdrawOutdated(),
+  ]);
 }
 
 // Only what a person can be looking at counts as seen: anything else still gets its text.
@@ -71,7 +77,9 @@ function register() {
       await step(payload);
     } catch {
       clearTimeout(retry);
-      if (wanted) retry = setTimeout(catchUp, RETRY_AFTER_MS);
+      // Offline, the reconnection brings one.
+      if (wanted && useConnectionStore.getState().online)
+        retry = setTimeout(catchUp, RETRY_AFTER_MS);
     }
   };
   const catchUp = guarded(() => fetchMissed().finally(reportSeen));

@@ -67,7 +67,7 @@ beforeEach(() => {
   [openScreen, notificationAsync].forEach((mock) => mock.mockClear());
   calls = serve({
     'GET /notifications': ({ params }) => ({
-      items: stored.filter(({ seq }) => seq > params.after),
+      items: stored.filter(({ seq, read }) => (params.unread ? !read : seq > params.after)),
       nextCursor: null,
       lastSeq: stored.length,
     }),
@@ -140,6 +140,17 @@ test('a background fetch raises a request once, with buttons, and reports nothin
   expect(phone.channels[request.trigger.channelId].name).toBe('New requests');
   phone.tap(request, reject.identifier);
   expect(openScreen).toHaveBeenCalledWith('BookingDetail', { id: 'record-2', action: 'reject' });
+});
+
+test('the tray loses what was read or answered elsewhere during a gap', async () => {
+  await start();
+  AppState.currentState = 'background';
+  const [read, answered, waiting] = [store(), store(), store()];
+  await runBackgroundFetch();
+  read.read = true;
+  answered.outcome = 'accepted';
+  await runBackgroundFetch();
+  expect(phone.shown.map(({ identifier }) => identifier)).toEqual([waiting.id]);
 });
 
 test('reminders are scheduled, withdrawn when outdated, and gone at sign-out', async () => {

@@ -77,7 +77,8 @@ export const systemAlerts = {
 
   async dismiss(matches) {
     for (const { request } of await System.getPresentedNotificationsAsync()) {
-      if (matches(request.content.data)) await System.dismissNotificationAsync(request.identifier);
+      if (await matches(request.content.data))
+        await System.dismissNotificationAsync(request.identifier);
     }
   },
 

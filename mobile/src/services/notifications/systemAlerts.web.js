@@ -41,7 +41,7 @@ export const systemAlerts = {
   async dismiss(matches) {
     const registration = await workers?.getRegistration('/app/');
     const shown = (await registration?.getNotifications()) ?? [];
-    shown.filter(({ data }) => matches(data)).forEach((notification) => notification.close());
+    for (const notification of shown) if (await matches(notification.data)) notification.close();
   },
 
   onTap: (handler) => workers?.addEventListener('message', ({ data }) => handler(data)),
