@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-import { toMoneyText } from '#rules/money';
+import { wordMoney } from '#rules/moneyWords';
 import files from '#rules/text/files';
 import problems from '#rules/text/problems';
 import reasons from '#rules/text/reasons';
@@ -44,7 +44,9 @@ i18n.services.formatter.add('moment', (instant, language, { timeZone }) => {
   }
   return momentFormats.get(key).format(instant);
 });
-i18n.services.formatter.add('money', (amount, _, { currency }) => toMoneyText(amount, currency));
+i18n.services.formatter.add('money', (amount, language, { currency }) =>
+  wordMoney(amount, currency, language),
+);
 
 export const formatValue = (format, value, language, values) =>
   i18n.services.formatter.format(value, format, language, values);

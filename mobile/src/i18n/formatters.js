@@ -1,20 +1,10 @@
 import { shiftDate } from '@childcare/rules/localDates';
-import { toMoneyText } from '@childcare/rules/money';
+import { currencySignOf, wordMoney } from '@childcare/rules/moneyWords';
 
 import { i18n } from './i18n';
 
 // Arabic gets Gregorian dates and the same digits as amounts, codes and phone numbers.
 const LOCALES = { en: 'en-GB', ar: 'ar-u-ca-gregory-nu-latn' };
-const ARABIC_SIGNS = {
-  SAR: 'ر.س',
-  AED: 'د.إ',
-  KWD: 'د.ك',
-  BHD: 'د.ب',
-  QAR: 'ر.ق',
-  OMR: 'ر.ع',
-  JOD: 'د.أ',
-  EGP: 'ج.م',
-};
 
 const STYLES = {
   date: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -109,22 +99,12 @@ function spanFormats(t) {
   };
 }
 
-function moneyFormats(language, ownCurrency) {
-  const signOf = (currency) => (language === 'ar' && ARABIC_SIGNS[currency]) || currency;
-
-  function money(amount, { currency = ownCurrency, signed = false } = {}) {
-    const [label, digits] = toMoneyText(Math.abs(amount), currency, signOf(currency)).split(
-      '\u00a0',
-    );
-    const plus = signed && amount > 0 ? '+' : '';
-    const sign = amount < 0 ? '−' : plus;
-    // The marks keep the sign beside the digits, and the whole reading from the right.
-    if (language === 'ar') return `\u200f\u200e${sign}${digits}\u200f\u00a0${label}`;
-    return `${sign}${label}\u00a0${digits}`;
-  }
-
-  return { money, currency: ownCurrency, currencySign: signOf(ownCurrency) };
-}
+const moneyFormats = (language, ownCurrency) => ({
+  money: (amount, { currency = ownCurrency, signed } = {}) =>
+    wordMoney(amount, currency, language, { signed }),
+  currency: ownCurrency,
+  currencySign: currencySignOf(ownCurrency, language),
+});
 
 /** Every way in which the app writes money and time, for one language, zone and currency. */
 export const formattersFor = remembering((language, timeZone, currency) => {
