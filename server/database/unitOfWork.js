@@ -54,7 +54,12 @@ class UnitOfWork {
       this.#queue(OUTBOX, { name: 'deleteOne', filter: { _id } });
     }
     if (this.#writes.length === 0) return;
-    await connection.getClient().bulkWrite(this.#writes, { session: this.session });
+    try {
+      await connection.getClient().bulkWrite(this.#writes, { session: this.session });
+    } catch (error) {
+      // The driver wraps a conflict in an error without the label that has the transaction retried.
+      throw error.cause ?? error;
+    }
   }
 }
 

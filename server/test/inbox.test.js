@@ -94,6 +94,21 @@ test('a request says what became of it', async () => {
   assert.deepEqual(await outcomes(), ['expired', 'rejected', 'accepted']);
 });
 
+test('accepting, reading and seeing one request at the same moment all succeed', async () => {
+  const provider = await approvedProvider(server, { capacity: 10 });
+  for (let round = 0; round < 10; round++) {
+    const { id } = await requestBooking(parent, provider);
+    await Promise.all([
+      ok(provider.post(`/bookings/${id}/accept`)),
+      ok(provider.post('/notifications/read', { refId: id })),
+      ok(provider.post('/notifications/seen', { upToSeq: round + 2 })),
+    ]);
+    const { read, outcome } = await newestOf(provider);
+    assert.deepEqual([read, outcome], [true, 'accepted']);
+  }
+  assert.equal((await inboxOf(provider)).unreadCount, 1);
+});
+
 test('a typed reason never reaches a notification, and a preset does', async () => {
   const provider = await approvedProvider(server);
   await cancelAsParent(await acceptedBooking(parent, provider));
