@@ -23,6 +23,7 @@ export const MAX_COUNT = {
   childrenPerBooking: 10,
   bookingsAtOnce: 100,
   storyAudience: 1000,
+  bankAccounts: 100,
   page: 100,
 };
 

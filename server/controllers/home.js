@@ -2,6 +2,7 @@ import { HOLDING_STATUSES, holdsPlace } from '#rules/bookingStates';
 import { localDateOf, localDayOf } from '#rules/zones';
 import { byStart, findOutlines, findOverlapping } from './bookings/queries.js';
 import { waitingAt } from './bookings/read.js';
+import { walletAt } from './money/wallet.js';
 import { presentProvider } from './profile/profile.js';
 import { readProvider } from './support/transactions.js';
 
@@ -36,7 +37,7 @@ export async function readHome(actor) {
     overdueCount: overdue.length,
     unreadChats: provider.unreadChats,
     unreadNotifications: provider.inbox.unread,
-    wallet: { ...provider.wallet, currency: provider.currency },
+    wallet: await walletAt(provider, now),
     agenda: agenda.slice(0, MOST_SHOWN),
     overdue: overdue.slice(0, MOST_SHOWN),
   };

@@ -2,12 +2,14 @@ import i18next from 'i18next';
 
 import { wordMoney } from '#rules/moneyWords';
 import files from '#rules/text/files';
+import ledger from '#rules/text/ledger';
 import problems from '#rules/text/problems';
 import reasons from '#rules/text/reasons';
 import accounts from './accounts.js';
 import bookings from './bookings.js';
 import general from './general.js';
 import media from './media.js';
+import money from './money.js';
 import notifications from './notifications.js';
 
 export const LANGUAGES = ['en', 'ar'];
@@ -16,11 +18,13 @@ export const CATALOGUES = [
   files,
   problems,
   reasons,
+  ledger,
   general,
   accounts,
   bookings,
   notifications,
   media,
+  money,
 ];
 
 const i18n = i18next.createInstance();

@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expireRequests } from '../controllers/bookings/expiry.js';
 import { purgeMedia } from '../controllers/media/purge.js';
 import { queueFallbackTexts } from '../controllers/notifications/fallback.js';
+import { releaseEarnings } from '../controllers/money/release.js';
 import { purgeOutdated } from '../controllers/purge.js';
 import { finishTexts, sendTexts } from '../controllers/texts/sendTexts.js';
 import { purgeStories } from '../controllers/stories/purge.js';
@@ -17,6 +18,7 @@ const JOBS = [
   sendTexts,
   queueFallbackTexts,
   expireRequests,
+  releaseEarnings,
   purgeOutdated,
   purgeMedia,
   purgeStories,

@@ -30,7 +30,8 @@ export const Provider = defineModel(
     services: listOf({ id: String, name: String, price: Number, unit: String, active: Boolean }),
     // How many reviews gave one star, two stars and so on.
     stars: [Number],
-    wallet: { available: Number, pending: Number },
+    // `nextReleaseAt` is the earliest of its pending rows: until then, the balances are exact.
+    wallet: { available: Number, pending: Number, nextReleaseAt: Date },
     inbox: { seq: Number, unread: Number, seenSeq: Number },
     // What the provider changed of the defaults in rules/alerts.js.
     alerts: Mixed,
@@ -39,5 +40,5 @@ export const Provider = defineModel(
     lockCount: Number,
     createdAt: Date,
   },
-  [[{ status: 1, createdAt: 1, _id: 1 }]],
+  [[{ status: 1, createdAt: 1, _id: 1 }], [{ 'wallet.nextReleaseAt': 1 }]],
 );

@@ -5,10 +5,12 @@ import { authRoutes } from './auth.js';
 import { bookingRoutes } from './bookings.js';
 import { chatRoutes } from './chat.js';
 import { mediaRoutes } from './media.js';
+import { moneyRoutes } from './money.js';
 import { notificationRoutes } from './notifications.js';
 import { describeApi } from './openApi.js';
 import { operatorRoutes } from './operator.js';
 import { parentRoutes } from './parent.js';
+import { payoutRoutes } from './payouts.js';
 import { profileRoutes } from './profile.js';
 import { flag, text } from './replies/common.js';
 import { storyRoutes } from './stories.js';
@@ -18,6 +20,7 @@ let apiDocument;
 export const ROUTES = [
   ...bookingRoutes,
   ...notificationRoutes,
+  ...moneyRoutes,
   ...chatRoutes,
   ...mediaRoutes,
   ...storyRoutes,
@@ -25,6 +28,7 @@ export const ROUTES = [
   ...profileRoutes,
   ...parentRoutes,
   ...operatorRoutes,
+  ...payoutRoutes,
   {
     on: 'GET /health',
     summary: '200 while the server and its database can serve',

@@ -1,5 +1,6 @@
 import { holdsPlace } from '#rules/bookingStates';
 import { Booking } from '../../models/Booking.js';
+import { postBookingOutcome } from '../money/ledger.js';
 import { notify, recordOutcome } from '../notifications/notify.js';
 import { changesAfter } from './present.js';
 
@@ -42,6 +43,7 @@ export async function applyTransition(unit, provider, booking, action, row) {
 
   const changed = { ...booking, ...changes };
   if (booking.status === 'requested') recordOutcome(unit, changed);
+  await postBookingOutcome(unit, provider, changed);
   await announceBooking(unit, provider, changed);
   return changed;
 }

@@ -4,6 +4,7 @@ import { Provider } from '../../models/Provider.js';
 import { Qualification } from '../../models/Qualification.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { replacePhoto } from '../media/attachments.js';
+import { rebuildTotals } from '../money/totals.js';
 import { emptyInbox } from '../notifications/notify.js';
 import { asProvider, readProvider, transact } from '../support/transactions.js';
 
@@ -69,7 +70,7 @@ export const createProfile = (actor, input) =>
       availability: { rules: [], exceptions: [] },
       services: [],
       stars: [0, 0, 0, 0, 0],
-      wallet: { available: 0, pending: 0 },
+      wallet: { available: 0, pending: 0, nextReleaseAt: null },
       inbox: emptyInbox(),
       unreadChats: 0,
       createdAt: unit.now,
@@ -90,6 +91,9 @@ export const editProfile = (actor, input) =>
     const changes = { ...input };
     if (input.currency && input.currency !== provider.currency) {
       if (provider.currencyLocked) throw new Refusal(409, 'currency_locked');
+    }
+    if (input.timeZone && input.timeZone !== provider.timeZone) {
+      await rebuildTotals(unit, { ...provider, timeZone: input.timeZone });
     }
     if (input.type && input.type !== 'centre') changes.capacity = 1;
     await replacePhoto(unit, provider.photoUrl, input.photoUrl);

@@ -8,8 +8,14 @@ const ROWS_PER_SWEEP = 500;
  * `work` looks again under the lock, so two processes may sweep at once. Resolves to whether it
  * got anything done, in which case more may be waiting.
  */
-export async function sweepProviders(model, due, work, field = 'providerId') {
-  const rows = await model.find(due, field).limit(ROWS_PER_SWEEP).lean();
+export async function sweepProviders(
+  model,
+  due,
+  work,
+  field = 'providerId',
+  limit = ROWS_PER_SWEEP,
+) {
+  const rows = await model.find(due, field).limit(limit).lean();
   let progressed = false;
   for (const providerId of new Set(rows.map((row) => row[field]))) {
     // One provider's failure must not hold up the others.

@@ -49,5 +49,8 @@ export function withProvider(actor, providerId, work, { evenDeleted = false } = 
 export const asProvider = (actor, work) => withProvider(actor, actor.id, work);
 
 /** Reads a provider without the lock. `fields` is a projection. */
-export const readProvider = async (id, fields) =>
-  found(await Provider.findOne(liveProvider(id), fields).lean());
+export const readProvider = async (id, fields, session) =>
+  found(await Provider.findOne(liveProvider(id), fields, { session }).lean());
+
+/** Runs `read(session)` on one snapshot, for reads that must agree with each other. */
+export const readTogether = (read) => runUnitOfWork(({ session }) => read(session));

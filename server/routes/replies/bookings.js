@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { BOOKING_STATUSES } from '#rules/bookingStates';
 import { SERVICE_UNITS } from '#rules/pricing';
 import { count, day, flag, id, moment, money, named, person, text } from './common.js';
+import { walletReply } from './money.js';
 import { careNoteFields, hoursReply, providerReply } from './profiles.js';
 
 const status = z.enum(BOOKING_STATUSES);
@@ -131,7 +132,7 @@ export const homeReply = z.object({
   overdueCount: count,
   unreadChats: count,
   unreadNotifications: count,
-  wallet: z.object({ available: money, pending: money, currency: text }),
+  wallet: walletReply,
   agenda: z.array(outline),
   overdue: z.array(outline),
 });

@@ -4,6 +4,7 @@ export * from './eventually.js';
 export * from './files.js';
 export * from './fixtures.js';
 export * from './http.js';
+export * from './money.js';
 export * from './server.js';
 export * from './socket.js';
 export * from './videos.js';
