@@ -14,6 +14,7 @@ import {
   samplePdf,
   sentCode,
   temporaryFolder,
+  upload,
 } from './support/index.js';
 
 const folder = await temporaryFolder();
@@ -109,6 +110,52 @@ test('a refusal is printed in words, or as JSON, and fails the command', async (
   assert.match(words.stderr, /rating: Enter 5 or less/);
   assert.deepEqual([json.stdout, JSON.parse(json.stderr).error.code], ['', 'not_completed']);
   assert.match(elsewhere.stderr, /^Not signed in to http:\/\/localhost/);
+});
+
+test('the parent chats and sees a story', async () => {
+  await server.clock.set(booking.start);
+  const mediaUrl = await upload(provider);
+  const story = await ok(provider.post('/stories', { mediaUrl, caption: 'Painting' }));
+  const messages = `/conversations/${booking.conversationId}/messages`;
+  await ok(provider.post(messages, { clientId: 'first-message', text: 'Welcome!' }));
+
+  await parent.text('send', provider.id, 'On', 'our', 'way');
+  const [chat, stories] = await Promise.all([
+    parent.text('chat', booking.conversationId),
+    parent.text('stories'),
+    parent.text('view-story', story.id),
+  ]);
+  assert.match(chat, /parent +│ On our way.*provider │ Welcome!/s);
+  assert.match(stories, /Test Nanny .* Painting/);
+  assert.equal((await ok(provider.get(messages))).items[1].read, true);
+  assert.equal((await ok(provider.get(`/stories/${story.id}`))).viewCount, 1);
+});
+
+test('the operator pays a settlement, corrects the wallet and checks the books', async () => {
+  await ok(provider.post(`/bookings/${booking.id}/start`));
+  await ok(provider.post(`/bookings/${booking.id}/complete`));
+  await server.clock.advance(72 * HOUR);
+  const iban = 'SA0380000000608010167519';
+  const account = { holderName: 'Test Nanny', bankName: 'Example Bank', iban };
+  const bankAccountId = (await ok(provider.post('/bank-accounts', account))).id;
+  const { id } = await ok(provider.post('/settlements', { amount: 8000, bankAccountId }));
+
+  const queue = await operator.text('settlements', '--status', 'requested');
+  assert.match(queue, /SAR 80.00 .* 1 \(1 completed early\)/);
+  assert.ok(!queue.includes(iban));
+  const payout = await operator.text('settlement', id);
+  assert.ok(payout.includes(iban) && payout.includes(booking.id));
+
+  await Promise.all([
+    operator.text('process', id),
+    operator.text('adjust', provider.id, '--amount', '-٢٠٫٥٠', '--reason', 'Overpaid'),
+    operator.text('charge-fee', provider.id, '--amount', '5', '--reason', 'Bank charge'),
+  ]);
+  assert.equal((await operator.json('pay', id, '--reference', 'TRF-1')).status, 'paid');
+  assert.equal((await ok(provider.get('/wallet'))).available, 22100 - 8000 - 2050 - 500);
+  const [books, audit] = await Promise.all([operator.text('reconcile'), operator.text('audit')]);
+  assert.equal(books, 'Every wallet equals its rows.\n');
+  assert.match(audit, /reference: TRF-1/);
 });
 
 test('signing out ends the sign-in on the server too', async () => {

@@ -15,8 +15,6 @@ function serverOrigin(typed) {
 /** A path whose values stay one segment each, whatever was typed. */
 export const path = (parts, ...values) => String.raw(parts, ...values.map(encodeURIComponent));
 
-export const refusalError = ({ message, ...more }) => new CommandError(message, more);
-
 /** The API as one signed-in parent or operator. */
 export async function openConnection(role, options) {
   const stored = await readSession(options.session);
@@ -57,7 +55,10 @@ export async function openConnection(role, options) {
     if (reply.status === 204) return {};
     if (reply.ok) return isJson ? reply.json() : reply.blob();
     const { error } = isJson ? await reply.json() : {};
-    throw refusalError(error ?? { code: 'failed', message: `${server} answered ${reply.status}.` });
+    throw new CommandError(
+      error?.message ?? `${server} answered ${reply.status}.`,
+      error ?? { code: 'failed' },
+    );
   }
 
   async function keep({ accessToken, refreshToken }) {
@@ -98,7 +99,6 @@ export async function openConnection(role, options) {
   }
 
   return {
-    server,
     role,
     get,
     getAll,
@@ -118,6 +118,5 @@ export async function openConnection(role, options) {
     },
     /** The server's clock at its latest reply. */
     now: () => serverTime,
-    socketAuth: () => ({ token: session.accessToken, language: options.language }),
   };
 }

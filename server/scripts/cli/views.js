@@ -53,7 +53,9 @@ export const cardOf = (columns) => (record) =>
       .filter(([, text]) => text),
   );
 
-const spanText = ({ start, end, timeZone }) => {
+export const providerName = ({ provider, providerId }) => provider?.displayName ?? providerId;
+
+export const spanText = ({ start, end, timeZone }) => {
   const [from, to] = [start, end].map((instant) => timeText(instant, timeZone));
   return `${from} to ${to.slice(0, 10) === from.slice(0, 10) ? to.slice(11) : to}`;
 };
@@ -61,7 +63,7 @@ const spanText = ({ start, end, timeZone }) => {
 export const BOOKING_COLUMNS = {
   Booking: 'id',
   Status: 'status',
-  Provider: ({ provider, providerId }) => provider?.displayName ?? providerId,
+  Provider: providerName,
   When: spanText,
   Total: amountOf('total'),
 };

@@ -11,6 +11,8 @@ import {
   lines,
   PROVIDER_COLUMNS,
   PROVIDER_DETAILS,
+  providerName,
+  spanText,
   tableOf,
   timeText,
 } from '../cli/views.js';
@@ -44,7 +46,10 @@ const PRICES = {
 };
 
 const showBooking = cardOf({
-  ...BOOKING_COLUMNS,
+  Booking: 'id',
+  Status: 'status',
+  Provider: providerName,
+  When: spanText,
   'Time zone': 'timeZone',
   Children: ({ children }) => joined(...children.map((child) => child.name)),
   ...PRICES,
@@ -55,7 +60,6 @@ const showBooking = cardOf({
     lines(statusHistory, ({ at, status, by, reason }) =>
       joined(timeText(at, timeZone), `${status} by ${by}`, reason),
     ),
-  Conversation: 'conversationId',
 });
 
 async function requestBody(api, { child, service = [], ...times }, providerId) {

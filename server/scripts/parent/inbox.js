@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { io } from 'socket.io-client';
-
 import { CommandError } from '../cli/CommandError.js';
-import { path, refusalError } from '../cli/connection.js';
+import { path } from '../cli/connection.js';
 import { uploadIfGiven } from '../cli/upload.js';
-import { cardOf, joined, tableOf, timeOf } from '../cli/views.js';
-
-const ACK_TIMEOUT_MS = 15_000;
+import { cardOf, joined, providerName, tableOf, timeOf } from '../cli/views.js';
 
 const MESSAGE_COLUMNS = {
   Sent: timeOf('createdAt'),
@@ -15,23 +11,6 @@ const MESSAGE_COLUMNS = {
   Message: ({ text, imageUrl }) => joined(text, imageUrl),
 };
 
-async function askOverSocket(api, event, payload) {
-  const socket = io(api.server, { auth: api.socketAuth(), transports: ['websocket'] });
-  try {
-    const ack = await socket
-      .timeout(ACK_TIMEOUT_MS)
-      .emitWithAck(event, payload)
-      .catch(() => {
-        throw new CommandError('The server did not confirm it.', { code: 'unreachable' });
-      });
-    if (ack?.error) throw refusalError(ack.error);
-    return ack;
-  } finally {
-    socket.close();
-  }
-}
-
-// Listing also renews the access token, which the socket then needs.
 async function conversationId(api, id) {
   const { items } = await api.getAll('/conversations');
   const found = items.find((each) => [each.id, each.providerId].includes(id));
@@ -57,7 +36,7 @@ export const inboxCommands = [
     }),
   },
   {
-    use: 'mark-read [notification-ids...]',
+    use: 'mark-read [ids...]',
     about: 'Mark these notifications as read, or all of them',
     run: (api, options, ids) =>
       api.post('/notifications/read', ids.length ? { ids } : { all: true }),
@@ -69,38 +48,37 @@ export const inboxCommands = [
     paged: true,
     run: (api, paging) => api.list('/conversations', paging),
     show: tableOf({
-      Conversation: 'id',
-      With: ({ provider, providerId }) => provider?.displayName ?? providerId,
+      Provider: 'providerId',
+      Name: providerName,
       Unread: 'unreadCount',
       'Read-only': 'readOnly',
       'Last message': ({ lastMessage }) => lastMessage?.text,
     }),
   },
   {
-    use: 'chat <conversation-or-provider-id>',
+    use: 'chat <provider-id>',
     about: 'Show a conversation, newest first, and mark it as read',
     paged: true,
     async run(api, paging, typedId) {
       const id = await conversationId(api, typedId);
       const page = await api.list(path`/conversations/${id}/messages`, paging);
       const upToId = page.items[0]?.id;
-      if (upToId) await askOverSocket(api, 'message:read', { conversationId: id, upToId });
+      if (upToId) await api.post(path`/conversations/${id}/read`, { upToId });
       return page;
     },
     show: tableOf(MESSAGE_COLUMNS, 'No messages yet: write one with send.'),
   },
   {
-    use: 'send <conversation-or-provider-id> [text...]',
+    use: 'send <provider-id> [text...]',
     about: 'Send a message',
     takes: { '--photo <file>': 'a photo to attach' },
     async run(api, { photo }, typedId, words) {
-      const { message } = await askOverSocket(api, 'message:send', {
-        conversationId: await conversationId(api, typedId),
+      const id = await conversationId(api, typedId);
+      return api.post(path`/conversations/${id}/messages`, {
         clientId: randomUUID(),
         text: words.join(' ') || undefined,
         imageUrl: await uploadIfGiven(api, photo),
       });
-      return message;
     },
     show: cardOf(MESSAGE_COLUMNS),
   },
@@ -111,6 +89,8 @@ export const inboxCommands = [
     run: (api, paging) => api.list('/parent/stories', paging),
     show: tableOf({
       Story: 'id',
+      From: providerName,
+      Viewed: 'viewed',
       Posted: timeOf('createdAt'),
       Caption: 'caption',
       File: 'mediaUrl',

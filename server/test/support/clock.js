@@ -1,7 +1,6 @@
-export const SECOND = 1000;
-export const MINUTE = 60 * SECOND;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+import { DAY, HOUR, MINUTE, SECOND } from '#rules/durations';
+
+export { DAY, HOUR, MINUTE, SECOND };
 
 /** Monday 1 February 2027, 06:00 in Riyadh. */
 export const DEFAULT_START = '2027-02-01T06:00:00+03:00';
