@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { chromium } from 'playwright-core';
 import which from 'which';
 
+import { StartupError } from '../../server/utils/StartupError.js';
 import { run, runNode } from './run.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -28,5 +29,6 @@ export async function findChromium() {
   const isDebianRoot = process.getuid?.() === 0 && existsSync('/etc/debian_version');
   if (isDebianRoot) await installDebianPackage();
   else await runNode(['node_modules/playwright-core/cli.js', 'install', '--no-shell', 'chromium']);
-  return installed();
+  if (installed()) return installed();
+  throw new StartupError('Chromium was not found: install it, or set CHROMIUM_PATH.');
 }
