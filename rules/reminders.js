@@ -25,3 +25,11 @@ export const remindersOfBooking = (booking) =>
       params: { name: booking.parentName, start: booking.start },
     }),
   );
+
+export const reminderOfEarning = ({ _id, amount, releaseAt }) => ({
+  kind: 'settlement',
+  refId: _id,
+  textKey: 'earning_released',
+  at: +releaseAt,
+  params: { amount, count: 1 },
+});

@@ -193,6 +193,10 @@ test('reminders follow each booking and honour the settings', async () => {
   assert.deepEqual(await reminders(), [unfinished]);
   await ok(changeSettings(provider, { kinds: { bookingChange: false } }));
   assert.deepEqual(await reminders(), []);
+  const { statusHistory } = await ok(provider.post(`/bookings/${booking.id}/complete`));
+  assert.deepEqual(await reminders(), [
+    ['SAR\u00a034.00 is now available', shifted(statusHistory.at(-1).at, 72 * 60)],
+  ]);
 });
 
 test('every notice is filled in as i18next would fill it', () => {

@@ -10,7 +10,7 @@ export const SOONEST_FIRST = { releaseAt: 1, _id: 1 };
 
 export const pendingOf = (providerId) => ({ providerId, balanceBucket: 'pending' });
 export const dueAt = (id, now) => ({ ...pendingOf(id), releaseAt: { $lte: now } });
-const heldAt = (id, now) => ({ ...pendingOf(id), releaseAt: { $gt: now } });
+export const heldAt = (id, now) => ({ ...pendingOf(id), releaseAt: { $gt: now } });
 
 export const hasDueEarnings = ({ wallet }, now) =>
   wallet.nextReleaseAt != null && wallet.nextReleaseAt <= now;

@@ -1,8 +1,10 @@
 import { shouldAlert } from '#rules/alerts';
-import { COMPLETE_NUDGE_AFTER, remindersOfBooking } from '#rules/reminders';
 import { HOLDING_STATUSES } from '#rules/bookingStates';
+import { COMPLETE_NUDGE_AFTER, reminderOfEarning, remindersOfBooking } from '#rules/reminders';
+import { Transaction } from '../../models/Transaction.js';
 import { findOutlines } from '../bookings/queries.js';
 import { waitingAt } from '../bookings/read.js';
+import { heldAt } from '../money/wallet.js';
 import { readProvider } from '../support/transactions.js';
 import { wordNotice } from './present.js';
 
@@ -15,8 +17,12 @@ export async function listReminders(actor) {
   const providerId = actor.id;
   const soonest = (filter, by) =>
     findOutlines({ providerId, ...filter }, { sort: { [by]: 1 }, limit: MOST_REMINDERS });
-  const [provider, ...bookings] = await Promise.all([
+  const [provider, earnings, ...bookings] = await Promise.all([
     readProvider(providerId, 'alerts timeZone currency'),
+    Transaction.find(heldAt(providerId, now), 'amount releaseAt')
+      .sort('releaseAt')
+      .limit(MOST_REMINDERS)
+      .lean(),
     soonest(waitingAt(now), 'expiresAt'),
     soonest(
       { status: { $in: HOLDING_STATUSES }, end: { $gt: new Date(now - COMPLETE_NUDGE_AFTER) } },
@@ -27,6 +33,7 @@ export async function listReminders(actor) {
   const items = bookings
     .flat()
     .flatMap(remindersOfBooking)
+    .concat(earnings.map(reminderOfEarning))
     .filter((reminder) => reminder.at > now && shouldAlert(provider, reminder, reminder.at))
     .sort((a, b) => a.at - b.at)
     .slice(0, MOST_REMINDERS)

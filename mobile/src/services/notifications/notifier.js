@@ -36,7 +36,7 @@ function openInbox(sessionId) {
     canAnnounce: () =>
       isOurs() && (isInForeground() || usePermissionStore.getState().permission === 'granted'),
     announce(items, context) {
-      items.forEach(({ refId, kind }) => noticeOfRecord.set(refId, { kind }));
+      items.forEach(({ refId, kind, textKey }) => noticeOfRecord.set(refId, { kind, textKey }));
       return Promise.all([...handlers].map((handler) => handler(items, context)));
     },
   });

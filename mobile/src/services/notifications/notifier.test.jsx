@@ -153,6 +153,16 @@ test('the tray loses what was read or answered elsewhere during a gap', async ()
   expect(phone.shown.map(({ identifier }) => identifier)).toEqual([waiting.id]);
 });
 
+test('the id alone opens a record that was heard of, and the list for any other', async () => {
+  await start();
+  await arrive({ kind: 'message', refId: 'chat' });
+  ['chat', 'unknown'].forEach((refId) => notifier.openTarget(refId));
+  expect(openScreen.mock.calls).toEqual([
+    ['Conversation', { id: 'chat' }],
+    ['Notifications', undefined],
+  ]);
+});
+
 test('reminders are scheduled, withdrawn when outdated, and gone at sign-out', async () => {
   const reminder = (id, minutes) => ({ id, kind: 'request', refId: 'b', at: inMinutes(minutes) });
   const scheduled = () => phone.scheduled.map(({ identifier }) => identifier);
@@ -196,11 +206,16 @@ test.each([
   ['bookingChange', 'BookingDetail', { id: 'ref' }],
   ['message', 'Conversation', { id: 'ref' }],
   ['review', 'Reviews', undefined],
-  ['settlement', 'Wallet', undefined],
+  ['settlement', 'Wallet', undefined, 'earning_released'],
+  ['settlement', 'Settlement', { id: 'ref' }, 'settlement_paid'],
+  ['settlement', 'Transaction', { id: 'ref' }, 'wallet_credited'],
   ['verification', 'Profile', undefined],
 ])('the tap on a %s that started the app opens %s, and is read after sign-in', async (...row) => {
-  const [kind, name, params] = row;
-  const request = { identifier: 'n', content: { data: { id: 'n', seq: 1, kind, refId: 'ref' } } };
+  const [kind, name, params, textKey] = row;
+  const request = {
+    identifier: 'n',
+    content: { data: { id: 'n', seq: 1, kind, textKey, refId: 'ref' } },
+  };
   phone.onResponse = null;
   phone.tap(request);
   const { lastResponse } = phone;
