@@ -37,6 +37,10 @@ test('a phone is the same account however it is typed', async () => {
     '0501234567',
     '٠٥٠ ١٢٣ ٤٥٦٧',
     '00966-50-123-4567',
+    '(+966) 50 123 4567',
+    '＋９６６５０１２３４５６７',
+    '966501234567+',
+    '+00966501234567',
     '\u202a+966 (0)50 123 4567\u202c',
   ];
   const accounts = new Set();
@@ -100,7 +104,8 @@ test('twenty wrong tries across codes and roles lock a phone for 24 hours', asyn
     const guesses = await inParallel(5, (via) => verify(phone, otherThan(code), role, via));
     assert.equal(countOf(guesses, 'wrong_code'), 5);
   }
-  await refused(verify(phone, await codeFor(phone)), 429, 'too_many_tries');
+  const { details } = await refused(verify(phone, await codeFor(phone)), 429, 'too_many_tries');
+  assert.equal(Math.ceil(details.retryAfterSeconds / 3600), 24);
   await ok(signedIn.get('/profile'));
 
   await server.clock.advance(DAY);

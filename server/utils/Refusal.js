@@ -25,3 +25,7 @@ export function found(record) {
 /** A 422 about one field, worded as `errors.<code>`. */
 export const fieldRefusal = (field, code, values) =>
   new Refusal(422, code, { values, fields: { [field]: `errors.${code}` } });
+
+/** A 429 that says when to come back. */
+export const tooSoon = (code, waitMs) =>
+  new Refusal(429, code, { details: { retryAfterSeconds: Math.max(1, Math.ceil(waitMs / 1000)) } });

@@ -8,7 +8,11 @@ const email = z.email();
 
 /** A typed phone number as E.164, or null. */
 export function readPhone(typed) {
-  const digits = compactTyped(typed).replace(/^00(?=[1-9])/, '+');
+  const digits = compactTyped(typed.normalize('NFKC'))
+    .replace(/[()]/g, '')
+    // In right-to-left text a plus looks right when it is typed last.
+    .replace(/^(\d+)\+$/, '+$1')
+    .replace(/^\+?00(?=[1-9])/, '+');
   const options = { defaultCountry: settings.defaultRegion, extract: false };
   const phone = parsePhoneNumberFromString(digits, options);
   return phone?.isValid() ? phone.number : null;

@@ -7,7 +7,7 @@ import { canDeliverTo, deliverText } from '../../gateways/index.js';
 import { SignInCode, WrongTry } from '../../models/SignInCode.js';
 import { readContact } from '../../utils/contacts.js';
 import { log } from '../../utils/log.js';
-import { fieldRefusal, InvalidInput, Refusal } from '../../utils/Refusal.js';
+import { fieldRefusal, InvalidInput, Refusal, tooSoon } from '../../utils/Refusal.js';
 import { maySignInAs, openSignIn } from './signIns.js';
 import { keyedHash } from './tokens.js';
 
@@ -27,11 +27,13 @@ function targetOf(actor, field, typed) {
 
 // An upsert whose filter misses an existing row collides with it. That makes each limit one
 // atomic step, whatever other calls and processes are doing.
-async function upsertOrRefuse(model, filter, update, code) {
+async function upsertOrRefuse(model, filter, update, { code, endOf }) {
   try {
     await model.updateOne(filter, update, { upsert: true });
   } catch (error) {
-    throw isDuplicateKey(error) ? new Refusal(429, code) : error;
+    if (!isDuplicateKey(error)) throw error;
+    const row = await model.findById(filter._id).lean();
+    throw tooSoon(code, row ? endOf(row) - Date.now() : 0);
   }
 }
 
@@ -50,7 +52,7 @@ export async function sendCode(actor, { phone, email, role }) {
     SignInCode,
     { _id, sentAt: { $lte: now - RESEND_AFTER } },
     { codeHash, triesLeft: TRIES_PER_CODE, sentAt: now, purgeAt: now + CODE_LIFE },
-    'resend_too_soon',
+    { code: 'resend_too_soon', endOf: ({ sentAt }) => +sentAt + RESEND_AFTER },
   );
 
   // Someone who is no operator gets the same reply, and no code.
@@ -80,7 +82,7 @@ async function reserveTry(target, now) {
     WrongTry,
     { _id, [`times.${WRONG_TRIES_PER_DAY - 1}`]: { $exists: false } },
     { $push: { times: now } },
-    'too_many_tries',
+    { code: 'too_many_tries', endOf: ({ times }) => Math.min(...times) + DAY },
   );
   return () => WrongTry.updateOne({ _id }, { $pop: { times: 1 } });
 }
