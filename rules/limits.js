@@ -25,7 +25,11 @@ export const MAX_COUNT = {
   storyAudience: 1000,
   bankAccounts: 100,
   page: 100,
+  socketsPerAccount: 50,
 };
+
+/** In units of 1024 bytes. A body holds the longest availability, indented, with its ids. */
+export const MAX_KILOBYTES = { body: 256, socketPayload: 64 };
 
 /** In minor units. Low enough that a week for ten children stays an exact integer. */
 export const MAX_PRICE = 1_000_000_000;

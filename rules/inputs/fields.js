@@ -13,13 +13,18 @@ export function report(context, path, key, values) {
   return z.NEVER;
 }
 
+// Half a surrogate pair has no UTF-8 form, and a NUL ends the text for many programs.
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+
 export const optionalText = (max) =>
   z
     .string()
+    .overwrite((text) => text.replace(UNSTORABLE, ''))
     .overwrite((text) => (isBlank(text) ? '' : text.trim()))
     .max(max);
 
-export const requiredText = (max) => optionalText(max).refine(Boolean, problem('required'));
+export const requiredText = (max) =>
+  optionalText(max).refine(Boolean, problem('required')).meta({ minLength: 1 });
 
 export const recordId = z.string().min(1).max(64);
 
@@ -29,7 +34,11 @@ export const uniqueIds = (max) =>
     .max(max)
     .refine((ids) => new Set(ids).size === ids.length, problem('repeated'));
 
-export const mediaPath = z.string().max(200).refine(Boolean, problem('file_required'));
+export const mediaPath = z
+  .string()
+  .max(200)
+  .refine(Boolean, problem('file_required'))
+  .meta({ description: 'The `url` of one of the caller’s own uploads' });
 
 export const personName = requiredText(MAX_LENGTH.name);
 

@@ -1,23 +1,28 @@
 import express from 'express';
 
 import { wordIssues } from '#rules/inputs/wording';
+import { MAX_KILOBYTES } from '#rules/limits';
 import { InvalidInput, Refusal } from '../utils/Refusal.js';
 
 const MAX_FIELD_MESSAGES = 50;
 
 // Whatever its Content-Type, a body that is not JSON is refused rather than ignored.
-const parseJson = express.json({ type: () => true, limit: '128kb' });
+const parseJson = express.json({ type: () => true, limit: MAX_KILOBYTES.body * 1024 });
 
 export function readJsonBody(req, res, next) {
   parseJson(req, res, (error) => {
     if (!error) return next();
-    next(error.status === 413 ? new Refusal(413, 'too_large') : new Refusal(400, 'not_json'));
+    if (error.status !== 413) return next(new Refusal(400, 'not_json'));
+    next(new Refusal(413, 'too_large', { values: { limit: MAX_KILOBYTES.body } }));
   });
 }
 
 /** The input as its schema reads it, or a 422 with a message for each faulty field. */
 export function checkInput(schema, input, t) {
-  const result = schema.safeParse(input, { error: wordIssues(t) });
+  // One body can hold tens of thousands of faults, and wording them all would stall the process.
+  let worded = 0;
+  const error = (issue) => ((worded += 1) <= MAX_FIELD_MESSAGES ? wordIssues(t)(issue) : '');
+  const result = schema.safeParse(input, { error });
   if (result.success) return result.data;
 
   const fields = {};

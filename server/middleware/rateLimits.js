@@ -3,9 +3,14 @@ import { RateLimiterMemory, RateLimiterMongo, RateLimiterRes } from 'rate-limite
 import { settings } from '../config/settings.js';
 import { keyedHash } from '../controllers/auth/tokens.js';
 import { connection } from '../database/connection.js';
-import { Refusal } from '../utils/Refusal.js';
+import { tooSoon } from '../utils/Refusal.js';
 
 const callsPerAccount = new RateLimiterMemory({ points: settings.requestsPerMinute, duration: 60 });
+// Each try leaves a row for its phone or e-mail, even one that never had a code.
+const triesPerAddress = new RateLimiterMemory({
+  points: settings.codesPerIpPerHour * 10,
+  duration: 60 * 60,
+});
 let codesPerAddress;
 
 /** The sign-in limit is kept in the database, where it holds across processes. */
@@ -24,8 +29,7 @@ export async function prepareRateLimits() {
 const spend = (limiter, key) =>
   limiter.consume(key).catch((refused) => {
     if (!(refused instanceof RateLimiterRes)) throw refused;
-    const details = { retryAfterSeconds: Math.ceil(refused.msBeforeNext / 1000) };
-    throw new Refusal(429, 'too_fast', { details });
+    throw tooSoon('too_fast', refused.msBeforeNext);
   });
 
 /** Calls and socket events draw on one allowance. */
@@ -33,6 +37,11 @@ export const spendCall = (actor) => spend(callsPerAccount, actor.id);
 
 export async function limitCalls(req, res, next) {
   await spendCall(req.actor);
+  next();
+}
+
+export async function limitTries(req, res, next) {
+  await spend(triesPerAddress, req.ip);
   next();
 }
 

@@ -1,5 +1,6 @@
 import { Server } from 'socket.io';
 
+import { MAX_COUNT, MAX_KILOBYTES } from '#rules/limits';
 import {
   DEVICES_REVOKED,
   loadRevocations,
@@ -11,10 +12,10 @@ import { rememberLanguage } from '../controllers/notifications/settings.js';
 import { followEvents } from '../database/eventFeed.js';
 import { LANGUAGES, translatorFor } from '../i18n/index.js';
 import { describeFailure } from '../middleware/errors.js';
-import { serveChat } from './chat.js';
 import { log } from '../utils/log.js';
+import { Refusal } from '../utils/Refusal.js';
+import { serveChat } from './chat.js';
 
-const MAX_PAYLOAD_BYTES = 64 * 1024;
 const CHECK_TOKENS_EVERY = 1000;
 
 // Events that are worded or shaped for each reader; any other goes out as it was emitted.
@@ -27,6 +28,9 @@ function admitSocket(socket, next) {
   const t = translatorFor(language);
   try {
     socket.data.actor = { ...identify(auth.token), language, t };
+    if (socket.nsp.adapter.rooms.get(socket.data.actor.id)?.size >= MAX_COUNT.socketsPerAccount) {
+      throw new Refusal(429, 'too_many_connections');
+    }
     next();
   } catch (failure) {
     const { error } = describeFailure(failure, t);
@@ -54,7 +58,7 @@ export async function startRealtime(httpServer) {
   const io = new Server(httpServer, {
     cors: { origin: '*' },
     serveClient: false,
-    maxHttpBufferSize: MAX_PAYLOAD_BYTES,
+    maxHttpBufferSize: MAX_KILOBYTES.socketPayload * 1024,
   });
   io.use(admitSocket).on('connection', welcomeSocket);
 

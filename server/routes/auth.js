@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { codeCheckInput, codeRequestInput, refreshInput } from '#rules/inputs/auth';
 import { checkCode, sendCode } from '../controllers/auth/codes.js';
 import { closeSignIn, renewSignIn } from '../controllers/auth/signIns.js';
-import { limitCodes } from '../middleware/rateLimits.js';
+import { limitCodes, limitTries } from '../middleware/rateLimits.js';
 import { count, flag, id, named, text } from './replies/common.js';
 
 const tokensReply = named('Tokens', { accessToken: text, refreshToken: text, accountId: id });
@@ -20,6 +20,7 @@ export const authRoutes = [
   {
     on: 'POST /auth/otp/verify',
     summary: 'Sign in with the code. `isNew` holds until the account has a profile',
+    before: limitTries,
     body: codeCheckInput,
     reply: tokensReply.extend({ isNew: flag }),
     run: checkCode,

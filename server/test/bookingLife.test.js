@@ -233,6 +233,7 @@ test('lists page without gaps when rows tie, and days are the provider’s', asy
     assert.deepEqual(await idsIn(provider, `${query}&limit=2`), ids);
   }
   assert.deepEqual(await idsIn(provider, 'date=2027-06-12'), []);
+  assert.deepEqual(await idsIn(provider, 'date=2027-06-11&segment=past'), []);
   const { occupancy } = await ok(provider.get('/timeline?date=2027-06-11'));
   assert.deepEqual(occupancy, [
     {

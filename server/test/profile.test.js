@@ -53,6 +53,7 @@ test('the operator sends a profile back with a note, then approves it, all on re
 
   await refused(staff.patch(path, { status: 'draft' }), 422, 'note_required');
   await ok(staff.patch(path, { status: 'draft', note: 'The photo is blurred' }));
+  await refused(staff.patch(path, { status: 'draft' }), 422, 'note_required');
   assert.equal((await ok(provider.get('/profile'))).statusNote, 'The photo is blurred');
   await ok(provider.post('/profile/submit'));
   await ok(staff.patch(path, { status: 'approved' }));

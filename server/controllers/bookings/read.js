@@ -32,14 +32,16 @@ function statusFilter(status, now) {
 async function chooseList(actor, { status, segment, date, order }, now) {
   const wanted = status ?? SEGMENT_STATUSES[segment];
   if (date) {
+    const shown =
+      segment === 'past'
+        ? { closedAt: { $lte: now } }
+        : { status: { $in: ON_CALENDAR }, ...notLapsedAt(now) };
     const day = localDayOf(date, (await readProvider(actor.id, 'timeZone')).timeZone);
     const filter = {
       utcDays: { $in: utcDaysOf(day) },
       start: { $lt: new Date(day.end) },
       end: { $gt: new Date(day.start) },
-      ...(wanted
-        ? statusFilter(wanted, now)
-        : { status: { $in: ON_CALENDAR }, ...notLapsedAt(now) }),
+      ...(wanted ? statusFilter(wanted, now) : shown),
     };
     return [filter, { ...SOONEST_FIRST, hint: BY_DAY }];
   }

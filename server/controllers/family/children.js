@@ -2,6 +2,7 @@ import { HOLDING_STATUSES } from '#rules/bookingStates';
 import { HOUR } from '#rules/durations';
 import { MAX_COUNT } from '#rules/limits';
 import { dateOfUtc } from '#rules/localDates';
+import { Account } from '../../models/Account.js';
 import { Booking } from '../../models/Booking.js';
 import { Child } from '../../models/Child.js';
 import { readPhone } from '../../utils/contacts.js';
@@ -37,9 +38,11 @@ export const readChild = async (actor, { id }) => withId(await findOwn(actor, id
 export const addChild = (actor, input) =>
   transact(actor, async (unit) => {
     const fields = { parentId: actor.id, ...NO_NOTES, ...checkChild(actor, input) };
+    // Parallel additions conflict on the account, so each counts the others.
+    unit.update(Account, { _id: actor.id }, { $inc: { lockCount: 1 } });
     const limit = MAX_COUNT.childrenPerParent;
     if ((await Child.countDocuments({ parentId: actor.id }).session(unit.session)) >= limit) {
-      throw new Refusal(422, 'too_many_records', { values: { limit } });
+      throw new Refusal(409, 'too_many_records', { values: { limit } });
     }
     return withId(unit.insert(Child, { ...fields, createdAt: unit.now }));
   });

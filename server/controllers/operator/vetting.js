@@ -35,13 +35,13 @@ export async function readProviderForVetting(actor, { id }) {
   return (await withQualifications([provider]))(provider);
 }
 
-export const setProviderStatus = (actor, { id, status, note = '' }) =>
-  withProvider(actor, id, async (unit, provider) => {
+export function setProviderStatus(actor, { id, status, note = '' }) {
+  if (status === 'draft' && !note) throw fieldRefusal('note', 'note_required');
+  return withProvider(actor, id, async (unit, provider) => {
     if (status === provider.status) return presentProvider(provider);
     if (!STATUS_MOVES[provider.status].includes(status)) {
       throw new Refusal(409, 'status_change', { values: { from: provider.status, to: status } });
     }
-    if (status === 'draft' && !note) throw fieldRefusal('note', 'note_required');
 
     await notify(unit, recipientOf(provider), {
       kind: 'verification',
@@ -51,6 +51,7 @@ export const setProviderStatus = (actor, { id, status, note = '' }) =>
     });
     return presentProvider(changeProvider(unit, provider, { status, statusNote: note }));
   });
+}
 
 export async function setVerification(actor, { id, verification, note = '' }) {
   const { providerId } = found(await Qualification.findById(id).lean());

@@ -36,7 +36,7 @@ export const addQualification = (actor, input) =>
     const limit = MAX_COUNT.qualifications;
     const own = { providerId: actor.id };
     if ((await Qualification.countDocuments(own).session(unit.session)) >= limit) {
-      throw new Refusal(422, 'too_many_records', { values: { limit } });
+      throw new Refusal(409, 'too_many_records', { values: { limit } });
     }
     const _id = newId();
     return withId(

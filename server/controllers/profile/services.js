@@ -23,7 +23,7 @@ export const addService = (actor, input) =>
   asProvider(actor, (unit, provider) => {
     const limit = MAX_COUNT.services;
     if (provider.services.length >= limit) {
-      throw new Refusal(422, 'too_many_records', { values: { limit } });
+      throw new Refusal(409, 'too_many_records', { values: { limit } });
     }
     const service = { id: newId(), active: true, ...input };
     return saveServices(unit, provider, [...provider.services, service]).at(-1);

@@ -1,14 +1,14 @@
-import { createHash } from 'node:crypto';
-
 import AsyncLock from 'async-lock';
 
 import { DAY } from '#rules/durations';
 import { Receipt } from '../../models/Receipt.js';
 import { Refusal } from '../../utils/Refusal.js';
+import { keyedHash } from '../auth/tokens.js';
 
 const queues = new AsyncLock({ maxPending: Infinity });
 
-const digest = (value) => createHash('sha256').update(JSON.stringify(value)).digest('base64url');
+// Keyed, or a stolen receipt would let someone test guesses at the IBAN in its request.
+const digest = (value) => keyedHash(`receipt ${JSON.stringify(value)}`);
 
 /**
  * Runs a call at most once for its key. The receipt commits with the call's own transaction, and
@@ -21,7 +21,8 @@ export function runOnce(actor, { key, request, run, reread }) {
 
   function repeat(receipt) {
     if (receipt.fingerprint !== fingerprint) throw new Refusal(422, 'key_reused');
-    return reread ? reread(actor, { id: receipt.recordId }) : receipt.reply;
+    // An empty reply is stored as null.
+    return reread ? reread(actor, { id: receipt.recordId }) : (receipt.reply ?? undefined);
   }
 
   actor.riders.push((unit, reply) => {

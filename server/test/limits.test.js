@@ -1,0 +1,115 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import { MAX_COUNT, MAX_KILOBYTES, MAX_LENGTH } from '#rules/limits';
+import { shiftDate } from '#rules/localDates';
+import {
+  approvedProvider,
+  draftProvider,
+  eventually,
+  launchServer,
+  newPhone,
+  ok,
+  parentWithChildren,
+  refused,
+  requestBooking,
+  SECOND,
+} from './support/index.js';
+
+const server = await launchServer({ nodeArgs: ['--max-old-space-size=128'] });
+after(() => server.stop());
+const provider = await approvedProvider(server);
+const parent = await parentWithChildren(server);
+
+const times = (length, make) => Array.from({ length }, (_, index) => make(index));
+const successes = (replies) => replies.filter(({ status }) => status < 300).length;
+
+test('the longest availability can be read and sent back, indented', async () => {
+  const ranges = ['07', '12', '17'].map((hour) => ({ start: `${hour}:00`, end: `${hour}:45` }));
+  const rules = times(7, (day) => ranges.map((range) => ({ weekday: day + 1, ...range }))).flat();
+  const days = (length) => times(length, (day) => ({ date: shiftDate('2027-03-01', day), ranges }));
+  const centre = await draftProvider(server, { type: 'centre' });
+  const put = (exceptions) => centre.put('/availability', { rules, exceptions, capacity: 50 });
+
+  const saved = await ok(put(days(MAX_COUNT.exceptions)));
+  const raw = JSON.stringify(saved, null, 2);
+  assert.deepEqual(await ok(centre.put('/availability', undefined, { raw })), saved);
+  const { fields } = await refused(put(days(MAX_COUNT.exceptions + 1)), 422);
+  assert.deepEqual(fields, { exceptions: 'The most allowed is 400' });
+});
+
+test('a body fits up to its limit, and a byte more is 413', async () => {
+  const send = (bytes) => provider.patch('/profile', undefined, { raw: '{}'.padEnd(bytes) });
+  await ok(send(MAX_KILOBYTES.body * 1024));
+  const { message } = await refused(send(MAX_KILOBYTES.body * 1024 + 1), 413, 'too_large');
+  assert.match(message, /256 kB/);
+});
+
+test('bodies with thousands of faults get the first 50, many at once', async () => {
+  const exceptions = times(MAX_COUNT.exceptions, () => ({ ranges: times(24, () => ({})) }));
+  const send = () => refused(provider.put('/availability', { rules: [], exceptions }), 422);
+  for (const { fields } of await Promise.all(times(8, send))) {
+    assert.deepEqual(Object.values(fields), Array(50).fill('This is required'));
+  }
+});
+
+test('a text is measured in characters, and keeps only what can be stored', async () => {
+  const bio = '👶'.repeat(MAX_LENGTH.bio);
+  assert.equal((await ok(provider.patch('/profile', { bio }))).bio, bio);
+  await refused(provider.patch('/profile', { bio: `${bio}.` }), 422);
+  await refused(provider.patch('/profile', { city: '\0\ud83d' }), 422);
+
+  assert.equal((await ok(provider.patch('/profile', { city: 'Jed\0dah\ud83d' }))).city, 'Jeddah');
+  assert.equal((await ok(provider.get('/profile'))).city, 'Jeddah');
+});
+
+test('lists of records stop at their limits, also under parallel calls', async () => {
+  const family = await parentWithChildren(server, MAX_COUNT.childrenPerParent - 2);
+  const child = { name: 'Lina', birthDate: '2024-01-01' };
+  const added = await Promise.all(times(8, () => family.post('/parent/children', child)));
+  assert.equal(successes(added), 2);
+  await refused(family.post('/parent/children', child), 409, 'too_many_records');
+
+  const service = { name: 'Lunch', price: 500, unit: 'perChild' };
+  const offer = () => provider.post('/services', service);
+  assert.equal(successes(await Promise.all(times(32, offer))), MAX_COUNT.services);
+  await refused(offer(), 409, 'too_many_records');
+});
+
+test('the longest message fits a socket, and an oversized payload ends only its own', async () => {
+  const { conversationId } = await requestBooking(parent, provider);
+  const [socket, other] = await Promise.all([parent.connect(), parent.connect()]);
+  const message = (text) => ({ conversationId, clientId: String(text.length), text });
+  const longest = '👶'.repeat(MAX_LENGTH.message);
+  assert.equal((await socket.ask('message:send', message(longest))).message.text, longest);
+  assert.equal((await socket.ask('message:send', message(`${longest}.`))).error.status, 422);
+
+  socket.emit('message:send', message('a'.repeat(MAX_KILOBYTES.socketPayload * 1024)));
+  await socket.next('disconnect');
+  assert.equal((await other.ask('message:send', message('Hello'))).message.seq, 2);
+});
+
+test('an account gets 50 sockets, and another when one closes', async () => {
+  const attempts = await Promise.allSettled(times(55, () => provider.connect()));
+  const codes = attempts.flatMap(({ reason }) => reason?.data.code ?? []);
+  assert.deepEqual(codes, Array(5).fill('too_many_connections'));
+  attempts.find(({ value }) => value).value.close();
+  await eventually(() => provider.connect());
+});
+
+test('a refused resend says how long to wait', async () => {
+  const phone = newPhone();
+  await server.clock.freeze();
+  await ok(server.post('/auth/otp/request', { phone }));
+  await server.clock.advance(20 * SECOND);
+  const { headers, body } = await server.post('/auth/otp/request', { phone });
+  assert.deepEqual([headers['retry-after'], body.error.details.retryAfterSeconds], ['40', 40]);
+  await server.clock.set(server.clock.now());
+});
+
+test('an address gets ten tries for each code that it may ask for', async () => {
+  const strict = await server.sibling({ CODES_PER_IP_PER_HOUR: '1' });
+  const guess = () => strict.post('/auth/otp/verify', { target: newPhone(), code: '123456' });
+  await Promise.all(times(10, () => refused(guess(), 422, 'code_expired')));
+  await refused(guess(), 429, 'too_fast');
+});
