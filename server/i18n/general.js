@@ -2,6 +2,7 @@ export default {
   en: {
     errors: {
       not_json: 'The request body is not valid JSON',
+      invalid_input: 'Some of the input is not valid',
       unauthenticated: 'Please sign in again',
       forbidden: 'This account cannot do that',
       not_found: 'This was not found. It may have been removed',
@@ -17,6 +18,7 @@ export default {
   ar: {
     errors: {
       not_json: 'محتوى الطلب ليس بصيغة JSON صحيحة',
+      invalid_input: 'بعض المدخلات غير صالحة',
       unauthenticated: 'يرجى تسجيل الدخول من جديد',
       forbidden: 'لا يملك هذا الحساب صلاحية ذلك',
       not_found: 'لم نعثر على هذا العنصر. ربما حُذف',

@@ -15,6 +15,11 @@ export const authRoutes = [
     before: limitCodes,
     body: codeRequestInput,
     reply: z.object({ resendAfterSeconds: count, validForSeconds: count }),
+    refuses: {
+      422: ['no_sms_gateway', 'no_mail_server'],
+      429: ['resend_too_soon', 'too_fast'],
+      503: ['delivery_failed'],
+    },
     run: sendCode,
   },
   {
@@ -23,6 +28,7 @@ export const authRoutes = [
     before: limitTries,
     body: codeCheckInput,
     reply: tokensReply.extend({ isNew: flag }),
+    refuses: { 422: ['wrong_code', 'code_expired'], 429: ['too_many_tries', 'too_fast'] },
     run: checkCode,
   },
   {
@@ -30,6 +36,7 @@ export const authRoutes = [
     summary: 'Trade a refresh token for a new pair',
     body: refreshInput,
     reply: tokensReply,
+    refuses: { 401: ['unauthenticated'] },
     run: renewSignIn,
   },
   {

@@ -22,6 +22,12 @@ import {
 } from './replies/bookings.js';
 import { pageOf } from './replies/common.js';
 
+const CONFLICTS = {
+  accept: ['expired', 'not_approved', 'outside_availability', 'fully_booked'],
+  reject: ['expired'],
+  start: ['too_early'],
+};
+
 const actionRoutes = Object.entries(TRANSITIONS)
   .filter(([, { by }]) => by.includes('provider'))
   .flatMap(([action, { from, to }]) => [
@@ -30,6 +36,7 @@ const actionRoutes = Object.entries(TRANSITIONS)
       summary: `Move a booking from ${from} to ${to}`,
       body: REASON_INPUTS[action],
       reply: bookingReply,
+      refuses: { 409: [...(CONFLICTS[action] ?? []), 'invalid_transition'] },
       run: takeAction(action),
       reread: rereadBooking,
     },
@@ -51,9 +58,15 @@ export const bookingRoutes = forRoles(
       summary: 'List bookings by status, segment or local date. Requests carry their verdict',
       query: pageQuery.extend({
         status: z.enum(BOOKING_STATUSES).optional(),
-        segment: z.enum(['upcoming', 'active', 'past']).optional(),
+        segment: z
+          .enum(['upcoming', 'active', 'past'])
+          .optional()
+          .meta({ description: 'Accepted; active; or completed, cancelled, rejected and expired' }),
         date: localDate.optional(),
-        order: z.enum(['newest', 'expiring']).optional(),
+        order: z
+          .enum(['newest', 'expiring'])
+          .optional()
+          .meta({ description: 'For `status=requested`; `newest` by default' }),
       }),
       reply: pageOf(bookingReply),
       run: listBookings,
@@ -76,6 +89,7 @@ export const bookingRoutes = forRoles(
       on: 'POST /bookings/:id/open-hours',
       summary: 'Add date exceptions that open the closed minutes of a booking',
       reply: availabilityReply,
+      refuses: { 409: ['too_many_ranges', 'too_many_records'] },
       run: availability.openHoursFor,
       reread: availability.readAvailability,
     },
@@ -100,6 +114,7 @@ export const bookingRoutes = forRoles(
       summary: 'Replace hours and capacity. Accepted bookings are left as they are',
       body: availabilityInput,
       reply: availabilityReply,
+      refuses: { 422: ['individual_capacity'] },
       run: availability.saveAvailability,
     },
   ],

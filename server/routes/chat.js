@@ -10,16 +10,17 @@ import {
 } from '../controllers/chat/messages.js';
 import { pageQuery } from '../controllers/support/paging.js';
 import { forRoles } from './mountRoutes.js';
-import { count, flag, id, moment, named, pageOf, person, text } from './replies/common.js';
+import { ATTACHING } from './refusals.js';
+import { count, fileUrl, flag, id, moment, named, pageOf, person, text } from './replies/common.js';
 
 const MEMBERS = ['provider', 'parent'];
 
 const preview = {
   id,
-  seq: count,
+  seq: count.meta({ description: 'Its place in the conversation, from 1' }),
   senderRole: z.enum(MEMBERS),
   text,
-  imageUrl: text.nullable(),
+  imageUrl: fileUrl.nullable(),
   createdAt: moment,
 };
 
@@ -29,7 +30,7 @@ const messageReply = named('Message', {
   senderId: id,
   clientId: text,
   imageRatio: z.number().nullable().meta({ description: 'Width divided by height' }),
-  read: flag,
+  read: flag.meta({ description: 'Whether its recipient has read it' }),
 });
 
 const conversationReply = named('Conversation', {
@@ -37,7 +38,7 @@ const conversationReply = named('Conversation', {
   providerId: id,
   parentId: id,
   parent: person,
-  provider: person.optional(),
+  provider: person.optional().meta({ description: 'For a parent' }),
   lastMessage: z.object(preview).nullable(),
   unreadCount: count,
   readOnly: flag,
@@ -72,6 +73,7 @@ export const chatRoutes = forRoles(MEMBERS, [
     body: messageInput,
     reply: messageReply,
     status: 201,
+    refuses: { 409: ['chat_read_only'], 422: ATTACHING },
     run: sendMessage,
     reread: readOwnMessage,
   },

@@ -19,12 +19,15 @@ import { forRoles } from './mountRoutes.js';
 import { moment, pageOf } from './replies/common.js';
 import * as replies from './replies/money.js';
 
-const bound = z.union([localDate, instant]).optional();
+const bound = z.union([localDate, instant]).optional().meta({
+  description: 'A local date, which counts in full, or an instant: `from` included, `to` not',
+});
 
 const statementRoute = (extension, summary, stagesOf) => ({
   on: `GET /statements/:month.${extension}`,
   summary,
   produces: `text/${extension}`,
+  refuses: { 422: ['month_format'] },
   run: openStatement,
   async send(statement, req, res) {
     res.attachment(`statement-${statement.month}.${extension}`);
@@ -96,6 +99,7 @@ export const moneyRoutes = forRoles(
       body: bankAccountInput,
       reply: replies.bankAccountReply,
       status: 201,
+      refuses: { 409: ['too_many_records'] },
       run: bankAccounts.addBankAccount,
       reread: bankAccounts.readBankAccount,
     },
@@ -123,6 +127,7 @@ export const moneyRoutes = forRoles(
       body: settlementInput,
       reply: replies.settlementReply,
       status: 201,
+      refuses: { 409: ['settlement_open'], 422: ['below_minimum', 'insufficient_funds'] },
       run: settlements.requestSettlement,
       reread: settlements.readSettlement,
     },

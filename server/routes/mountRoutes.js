@@ -13,6 +13,7 @@ import { limitCalls } from '../middleware/rateLimits.js';
  *   roles     who may call it; none for a public route
  *   summary   one sentence
  *   query, body, reply   zod schemas
+ *   refuses   its own error codes by status, for the document; refusals.js adds the common ones
  *   run       the controller, called with the actor and one input: query, body and path parameters
  *   reread    reads the record that a POST returned, for a repeat of its Idempotency-Key
  *   before    more middleware; `upload: true` adds the file that it leaves to the input

@@ -24,7 +24,9 @@ const inboxRoutes = [
     on: 'GET /notifications',
     summary: 'List notifications, newest first, or those after a `seq`, oldest first',
     query: pageQuery.extend({
-      after: typedInteger(z.int()).optional(),
+      after: typedInteger(z.int().min(0))
+        .optional()
+        .meta({ description: 'The last `seq` that the reader has' }),
       unread: z.stringbool().optional(),
     }),
     reply: pageOf(notificationReply, { unreadCount: count, lastSeq: count }),

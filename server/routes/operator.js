@@ -21,7 +21,7 @@ const auditReply = named('AuditEntry', {
   operatorId: id,
   operator: text,
   action: text,
-  recordId: id.nullable(),
+  recordId: id.optional(),
   input: z.record(text, z.unknown()),
   createdAt: moment,
 });
@@ -47,6 +47,7 @@ export const operatorRoutes = forRoles(
       summary: 'Approve or suspend a provider, or send the profile back to draft with a note',
       body: z.object({ status, note }),
       reply: providerReply,
+      refuses: { 409: ['status_change'], 422: ['note_required'] },
       run: vetting.setProviderStatus,
     },
     {

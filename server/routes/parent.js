@@ -9,9 +9,18 @@ import * as requests from '../controllers/family/requests.js';
 import { readOwnReview, reviewBooking } from '../controllers/profile/reviews.js';
 import { pageQuery } from '../controllers/support/paging.js';
 import { forRoles } from './mountRoutes.js';
+import { ATTACHING } from './refusals.js';
 import { bookingReply, quoteReply } from './replies/bookings.js';
 import { pageOf } from './replies/common.js';
 import { childReply, listingReply, parentReply, reviewReply } from './replies/profiles.js';
+
+const REQUESTING = [
+  'starts_too_soon',
+  'starts_too_late',
+  'unknown_child',
+  'unknown_service',
+  'own_booking',
+];
 
 export const parentRoutes = forRoles(
   ['parent'],
@@ -27,6 +36,7 @@ export const parentRoutes = forRoles(
       summary: 'Set the name and photo that providers see',
       body: parentProfileInput,
       reply: parentReply,
+      refuses: { 422: ATTACHING },
       run: saveParentProfile,
     },
     {
@@ -42,6 +52,7 @@ export const parentRoutes = forRoles(
       body: childInput,
       reply: childReply,
       status: 201,
+      refuses: { 409: ['too_many_records'], 422: ['future_birth'] },
       run: children.addChild,
       reread: children.readChild,
     },
@@ -50,6 +61,7 @@ export const parentRoutes = forRoles(
       summary: 'Change a child’s details',
       body: childInput.partial(),
       reply: childReply,
+      refuses: { 422: ['future_birth'] },
       run: children.editChild,
     },
     {
@@ -70,6 +82,7 @@ export const parentRoutes = forRoles(
       summary: 'Price a request without making it',
       body: bookingRequestInput,
       reply: quoteReply,
+      refuses: { 422: REQUESTING },
       run: requests.quoteBooking,
     },
     {
@@ -78,6 +91,7 @@ export const parentRoutes = forRoles(
       body: bookingRequestInput,
       reply: bookingReply,
       status: 201,
+      refuses: { 409: ['profile_needed'], 422: REQUESTING },
       run: requests.placeRequest,
       reread: rereadBooking,
     },
@@ -99,6 +113,7 @@ export const parentRoutes = forRoles(
       summary: 'Cancel an accepted booking',
       body: REASON_INPUTS.cancel,
       reply: bookingReply,
+      refuses: { 409: ['invalid_transition'] },
       run: takeAction('cancel'),
       reread: rereadBooking,
     },
@@ -108,6 +123,7 @@ export const parentRoutes = forRoles(
       body: reviewInput,
       reply: reviewReply,
       status: 201,
+      refuses: { 409: ['not_completed', 'already_reviewed'] },
       run: reviewBooking,
       reread: readOwnReview,
     },

@@ -24,6 +24,7 @@ export const payoutRoutes = forRoles(
       on: 'GET /operator/settlements/:id',
       summary: 'Read a settlement with its full IBAN',
       reply: replies.revealedPayoutReply,
+      refuses: { 409: ['iban_unreadable'] },
       run: payouts.revealPayout,
     },
     {
@@ -38,6 +39,7 @@ export const payoutRoutes = forRoles(
       summary: 'Mark a settlement processing, paid with a reference, or rejected with a note',
       body: settlementChangeInput,
       reply: replies.settlementReply,
+      refuses: { 409: ['settlement_move'] },
       run: payouts.moveSettlement,
     },
     {
@@ -46,6 +48,7 @@ export const payoutRoutes = forRoles(
       body: adjustmentInput,
       reply: replies.transactionReply,
       status: 201,
+      refuses: { 422: ['balance_too_large'] },
       run: payouts.adjustWallet,
       reread: readTransaction,
     },

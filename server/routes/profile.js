@@ -13,6 +13,7 @@ import { listReviews } from '../controllers/profile/reviews.js';
 import * as services from '../controllers/profile/services.js';
 import { pageQuery } from '../controllers/support/paging.js';
 import { forRoles } from './mountRoutes.js';
+import { ATTACHING } from './refusals.js';
 import { count, pageOf, text } from './replies/common.js';
 import {
   providerReply,
@@ -31,8 +32,9 @@ export const profileRoutes = forRoles(
       body: newProfileInput,
       reply: providerReply,
       status: 201,
+      refuses: { 409: ['profile_exists'], 422: ATTACHING },
       run: profile.createProfile,
-      reread: profile.readProfile,
+      reread: profile.rereadProfile,
     },
     {
       on: 'GET /profile',
@@ -45,14 +47,16 @@ export const profileRoutes = forRoles(
       summary: 'Change the profile or the base rate, or pause new requests',
       body: profileChangesInput,
       reply: providerReply,
+      refuses: { 409: ['currency_locked'], 422: ATTACHING },
       run: profile.editProfile,
     },
     {
       on: 'POST /profile/submit',
       summary: 'Submit a draft for review',
       reply: providerReply,
+      refuses: { 409: ['already_submitted'], 422: ['profile_incomplete'] },
       run: profile.submitProfile,
-      reread: profile.readProfile,
+      reread: profile.rereadProfile,
     },
     {
       on: 'GET /qualifications',
@@ -67,6 +71,7 @@ export const profileRoutes = forRoles(
       body: qualificationInput,
       reply: qualificationReply,
       status: 201,
+      refuses: { 409: ['too_many_records'], 422: ['future_year', ...ATTACHING] },
       run: qualifications.addQualification,
       reread: qualifications.readQualification,
     },
@@ -75,6 +80,7 @@ export const profileRoutes = forRoles(
       summary: 'Change a qualification, which then needs verifying again',
       body: qualificationInput.partial(),
       reply: qualificationReply,
+      refuses: { 422: ['future_year', ...ATTACHING] },
       run: qualifications.editQualification,
     },
     {
@@ -95,6 +101,7 @@ export const profileRoutes = forRoles(
       body: serviceInput,
       reply: serviceReply,
       status: 201,
+      refuses: { 409: ['too_many_records'] },
       run: services.addService,
       reread: services.readService,
     },
@@ -103,6 +110,7 @@ export const profileRoutes = forRoles(
       summary: 'Reorder the services',
       body: serviceOrderInput,
       reply: pageOf(serviceReply),
+      refuses: { 422: ['order_incomplete'] },
       run: services.orderServices,
     },
     {

@@ -5,12 +5,13 @@ import { listAudience, listStories, postStory, readStory } from '../controllers/
 import { countView, listFamilyStories } from '../controllers/stories/viewing.js';
 import { pageQuery } from '../controllers/support/paging.js';
 import { forRoles } from './mountRoutes.js';
-import { count, flag, id, moment, named, pageOf, person, text } from './replies/common.js';
+import { ATTACHING } from './refusals.js';
+import { count, fileUrl, flag, id, moment, named, pageOf, person, text } from './replies/common.js';
 
 const content = {
   id,
   providerId: id,
-  mediaUrl: text,
+  mediaUrl: fileUrl,
   mediaType: z.enum(['photo', 'video']),
   caption: text,
   createdAt: moment,
@@ -58,6 +59,7 @@ export const storyRoutes = [
         body: storyInput,
         reply: storyReply,
         status: 201,
+        refuses: { 422: ['no_audience', ...ATTACHING] },
         run: postStory,
         reread: readStory,
       },

@@ -86,6 +86,8 @@ export async function readProfile(actor) {
   return { ...presentProvider(provider), contact: account?.target };
 }
 
+export const rereadProfile = async (actor) => presentProvider(await readProvider(actor.id));
+
 export const editProfile = (actor, input) =>
   asProvider(actor, async (unit, provider) => {
     const changes = { ...input };

@@ -21,8 +21,7 @@ export function runOnce(actor, { key, request, run, reread }) {
 
   function repeat(receipt) {
     if (receipt.fingerprint !== fingerprint) throw new Refusal(422, 'key_reused');
-    // An empty reply is stored as null.
-    return reread ? reread(actor, { id: receipt.recordId }) : (receipt.reply ?? undefined);
+    return reread ? reread(actor, { id: receipt.recordId }) : receipt.reply;
   }
 
   actor.riders.push((unit, reply) => {

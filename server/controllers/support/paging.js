@@ -16,7 +16,8 @@ export const pageQuery = z.object({
       const parts = CURSOR.exec(text);
       return parts ? { value: Number(parts[1]), id: parts[2] } : report(context, [], 'invalid');
     })
-    .optional(),
+    .optional()
+    .meta({ description: 'The `nextCursor` of the page before' }),
 });
 
 /**

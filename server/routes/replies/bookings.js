@@ -15,31 +15,38 @@ export const quoteReply = named('Quote', {
   currency: text,
   minutes: count,
   baseHourlyRate: money,
-  baseAmount: money,
+  baseAmount: money.meta({ description: 'Minor units: rate × hours × children' }),
   addOns: z.array(
     z.object({
       serviceId: id,
       name: text,
       price: money,
       unit: z.enum(SERVICE_UNITS),
-      qty: z.number(),
+      qty: z
+        .number()
+        .meta({ description: 'The multiplier: 1, the hours or the number of children' }),
       amount: money,
     }),
   ),
   subtotal: money,
-  platformFee: money,
-  total: money,
+  platformFee: money.meta({ description: 'Minor units, taken from the provider’s side' }),
+  total: money.meta({ description: 'Minor units that the parent pays; equal to `subtotal`' }),
   providerNet: money,
 });
 
 const acceptance = z.union([
   z.object({
     ok: z.literal(true),
-    wouldBlock: namedBookings,
-    peakBookings: count,
+    wouldBlock: namedBookings.meta({ description: 'Requests that would no longer fit' }),
+    peakBookings: count.meta({ description: 'The most at once, with this one' }),
     peakChildren: count,
-    tooManyChildren: flag,
-    gapMinutes: z.number().nullable(),
+    tooManyChildren: flag.meta({
+      description: 'A centre would hold more children than its capacity',
+    }),
+    gapMinutes: z
+      .number()
+      .nullable()
+      .meta({ description: 'Set if an individual has under 30 minutes between two families' }),
   }),
   z.object({
     ok: z.literal(false),
@@ -54,15 +61,15 @@ const acceptance = z.union([
 export const bookingReply = named('Booking', {
   id,
   providerId: id,
-  provider: person.optional(),
+  provider: person.optional().meta({ description: 'In a parent’s or an operator’s GET replies' }),
   parentId: id,
   parent: person,
   conversationId: id,
-  returning: flag,
+  returning: flag.meta({ description: 'This provider had accepted this parent before' }),
   childIds: z.array(id),
   children: z.array(child),
   ...span.shape,
-  timeZone: text,
+  timeZone: text.meta({ description: 'The provider’s IANA zone, in which to show its times' }),
   ...quoteReply.shape,
   status,
   statusHistory: z.array(
@@ -76,15 +83,17 @@ export const bookingReply = named('Booking', {
   ),
   paymentStatus: z.enum(['authorized', 'captured', 'refunded']),
   reviewed: flag,
-  acceptance: acceptance.optional(),
-  expiresAt: moment,
+  acceptance: acceptance.optional().meta({ description: 'On a request that its provider reads' }),
+  expiresAt: moment.meta({ description: 'When an unanswered request expires' }),
   createdAt: moment,
 });
 
 export const fullBookingReply = bookingReply.extend({
   date: day,
   children: z.array(child.extend(z.object(careNoteFields).partial().shape)),
-  careNotes: z.object({ open: flag, closesAt: moment.nullable() }),
+  careNotes: z
+    .object({ open: flag, closesAt: moment.nullable() })
+    .meta({ description: 'Whether `children` carry their medical and emergency fields' }),
 });
 
 export const resultsReply = z.object({

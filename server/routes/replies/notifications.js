@@ -4,7 +4,14 @@ import { NOTIFICATION_KINDS } from '#rules/inputs/notifications';
 import { count, flag, id, moment, named, text } from './common.js';
 
 const kind = z.enum(NOTIFICATION_KINDS);
-const notice = { id, kind, refId: id, textKey: text, title: text, body: text };
+const notice = {
+  id,
+  kind,
+  refId: id.meta({ description: 'The record that it is about' }),
+  textKey: text,
+  title: text,
+  body: text,
+};
 
 export const notificationReply = named('Notification', {
   ...notice,

@@ -2,9 +2,14 @@ import * as z from 'zod';
 
 import { PROVIDER_STATUSES, PROVIDER_TYPES, VERIFICATIONS } from '#rules/inputs/profile';
 import { SERVICE_UNITS } from '#rules/pricing';
-import { count, day, flag, id, moment, money, named, text } from './common.js';
+import { count, day, fileUrl, flag, id, moment, money, named, text } from './common.js';
 
-export const ratingFields = { ratingAvg: z.number(), ratingCount: count };
+const weekday = count.meta({ description: '1 is Monday, 7 is Sunday' });
+
+export const ratingFields = {
+  ratingAvg: z.number().meta({ description: '0 without reviews' }),
+  ratingCount: count,
+};
 
 const publicFields = {
   id,
@@ -13,12 +18,12 @@ const publicFields = {
   city: text,
   bio: text,
   languages: z.array(text),
-  photoUrl: text.nullable(),
+  photoUrl: fileUrl.nullable(),
   yearsExperience: count,
-  baseHourlyRate: money,
+  baseHourlyRate: money.meta({ description: 'Minor units for one child and one hour' }),
   currency: text,
   timeZone: text,
-  capacity: count,
+  capacity: count.meta({ description: 'Bookings at the same moment' }),
   status: z.enum(PROVIDER_STATUSES),
   ...ratingFields,
   createdAt: moment,
@@ -27,9 +32,9 @@ const publicFields = {
 export const providerReply = named('Provider', {
   ...publicFields,
   authUserId: id,
-  statusNote: text,
+  statusNote: text.meta({ description: 'The operator’s note on the last change of status' }),
   paused: flag,
-  weekStartsOn: count,
+  weekStartsOn: weekday,
   currencyLocked: flag,
 });
 
@@ -39,7 +44,7 @@ export const qualificationReply = named('Qualification', {
   title: text,
   issuer: text,
   year: count,
-  fileUrl: text,
+  fileUrl,
   fileType: z.enum(['image', 'pdf']),
   verification: z.enum(VERIFICATIONS),
   note: text,
@@ -56,10 +61,11 @@ export const serviceReply = named('AddOnService', {
   sortOrder: count,
 });
 
-const range = { start: text, end: text };
+const clock = text.meta({ description: 'HH:mm in the provider’s zone, up to 24:00' });
+const range = { start: clock, end: clock };
 
 export const hoursReply = named('Hours', {
-  rules: z.array(z.object({ id, providerId: id, weekday: count, ...range })),
+  rules: z.array(z.object({ id, providerId: id, weekday, ...range })),
   exceptions: z.array(
     z.object({ id, providerId: id, date: day, closed: flag, ranges: z.array(z.object(range)) }),
   ),
@@ -70,7 +76,10 @@ export const listingReply = named('ProviderListing', {
   ...publicFields,
   services: z.array(serviceReply),
   availability: hoursReply,
-  qualifications: z.array(z.object({ id, title: text, issuer: text, year: count })).optional(),
+  qualifications: z
+    .array(z.object({ id, title: text, issuer: text, year: count }))
+    .optional()
+    .meta({ description: 'The verified ones; left out of the list' }),
 });
 
 export const reviewReply = named('Review', {
@@ -87,7 +96,7 @@ export const reviewReply = named('Review', {
 export const parentReply = named('Parent', {
   id,
   displayName: text,
-  photoUrl: text.nullable(),
+  photoUrl: fileUrl.nullable(),
   chatUserId: id,
 });
 
