@@ -1,4 +1,5 @@
 import files from '@childcare/rules/text/files';
+import ledger from '@childcare/rules/text/ledger';
 import problems from '@childcare/rules/text/problems';
 import reasons from '@childcare/rules/text/reasons';
 
@@ -8,6 +9,7 @@ import bookingDetail from './bookingDetail';
 import bookings from './bookings';
 import chat from './chat';
 import common from './common';
+import earnings from './earnings';
 import formats from './formats';
 import home from './home';
 import media from './media';
@@ -19,6 +21,7 @@ import services from './services';
 import settings from './settings';
 import signIn from './signIn';
 import stories from './stories';
+import wallet from './wallet';
 
 // prettier-ignore
 export const CATALOGUES = [
@@ -28,9 +31,11 @@ export const CATALOGUES = [
   bookings,
   chat,
   common,
+  earnings,
   files,
   formats,
   home,
+  ledger,
   media,
   notifications,
   onboarding,
@@ -42,4 +47,5 @@ export const CATALOGUES = [
   settings,
   signIn,
   stories,
+  wallet,
 ];

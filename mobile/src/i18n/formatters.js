@@ -64,6 +64,7 @@ function calendarFormats(t, locale, timeZone) {
     day,
     date: (when, style = 'date') => write(when, style),
     dayTime: (when, now) => t('format.dayAndTime', { day: day(when, now), time: time(when) }),
+    moment: (when) => t('format.dayAndTime', { day: write(when, 'date'), time: time(when) }),
     clockRange,
     timeRange: (start, end) => clockRange({ start: time(start), end: time(end) }),
     weekday: (number, style = 'weekday') => write(shiftDate(A_MONDAY, number - 1), style),

@@ -4,6 +4,7 @@ import { AlertBanner } from '../components/notifications/AlertBanner';
 import { useChatLive } from '../hooks/useChatLive';
 import { useLiveBookings } from '../hooks/useLiveBookings';
 import { useLiveConnection } from '../hooks/useLiveConnection';
+import { useMoneyLive } from '../hooks/useMoneyLive';
 import { useProfileLive } from '../hooks/useProfileLive';
 import { notifier } from '../services/notifications/notifier';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
@@ -14,6 +15,7 @@ export function WhileSignedIn() {
   useChatLive();
   useProfileLive();
   useLiveBookings();
+  useMoneyLive();
   useEffect(() => notifier.register(), []);
 
   // Fetched now, every screen opens at once and also offline. One that fails is tried when opened.

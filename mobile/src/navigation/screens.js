@@ -32,6 +32,13 @@ export const STACK_SCREENS = [
   screen('Availability', 'availability', () => import('../screens/availability/AvailabilityScreen')),
 
   // Money
+  screen('Earnings', 'earnings', () => import('../screens/money/EarningsScreen')),
+  screen('Transactions', 'transactions', () => import('../screens/money/TransactionsScreen')),
+  screen('Transaction', 'transactions/:id', () => import('../screens/money/TransactionScreen')),
+  screen('Wallet', 'wallet', () => import('../screens/money/WalletScreen')),
+  screen('Releases', 'wallet/releases', () => import('../screens/money/ReleasesScreen')),
+  screen('Settlement', 'settlements/:id', () => import('../screens/money/SettlementScreen')),
+  screen('BankAccounts', 'bank-accounts', () => import('../screens/money/BankAccountsScreen')),
 
   // Notifications
   screen('Notifications', 'notifications', () => import('../screens/notifications/NotificationsScreen')),
