@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { LANGUAGES, translatorFor } from '../i18n/index.js';
 import { callOperation, fingerprintDatabase, readContract } from './support/contract.js';
 import { launchServer } from './support/index.js';
 import { TEST_IBAN } from './support/money.js';
 import { prepareCalls } from './support/sampleCalls.js';
+import { thrownCodes } from './support/sources.js';
 import { buildWorld } from './support/world.js';
 
 const server = await launchServer({ env: { LOG_LEVEL: 'trace' } });
@@ -98,6 +100,23 @@ test('query parameters are documented with the types that they stand for', () =>
     unread: 'boolean',
   });
   assert.deepEqual(inbox[0].schema, { type: 'integer', minimum: 1, maximum: 100, default: 20 });
+});
+
+test('every error code that is thrown is documented, and has a message in both languages', async () => {
+  const responses = operations.flatMap((operation) => Object.values(operation.responses));
+  const documented = new Set(responses.flatMap((response) => response['x-codes'] ?? []));
+  const thrown = await thrownCodes();
+  assert.ok(thrown.length > 40);
+  const ofNoRoute = ['internal', 'too_many_connections'];
+  assert.deepEqual(
+    thrown.filter((code) => !documented.has(code)),
+    ofNoRoute,
+  );
+  for (const code of [...documented, ...ofNoRoute]) {
+    for (const language of LANGUAGES) {
+      assert.notEqual(translatorFor(language)(`errors.${code}`, { defaultValue: '' }), '', code);
+    }
+  }
 });
 
 test('the fullest log of all that holds no token, code, IBAN, contact or child data', () => {
