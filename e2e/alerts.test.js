@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 
 import {
   acceptedBooking,
+  adjustBalance,
   approvedProvider,
   bannerOf,
   button,
@@ -36,6 +37,7 @@ async function openLive(t, options) {
 const busy = await approvedProvider(server, { capacity: 5 });
 const done = await completedBooking(reem, busy);
 await ok(reem.post(`/parent/bookings/${done.id}/review`, { rating: 5, text: 'Lovely' }));
+const credit = await adjustBalance(busy, 2500);
 const cancelled = await acceptedBooking(reem, busy);
 await ok(reem.post(`/parent/bookings/${cancelled.id}/cancel`, { reason: 'Plans changed' }));
 const chat = `/conversations/${done.conversationId}/messages`;
@@ -47,6 +49,7 @@ const TARGETS = {
   bookingChange: `bookings/${cancelled.id}`,
   message: `chats/${done.conversationId}`,
   review: 'reviews',
+  settlement: `transactions/${credit.id}`,
   verification: 'profile',
 };
 const { items } = await ok(busy.get('/notifications'));
@@ -160,8 +163,8 @@ test('a tap waits for the sign-in, and a target that is gone says so', async (t)
   await signInOnScreen(page, server, busy.target);
   await arrivesAt(page, TARGETS.request);
 
-  for (const kind of ['request', 'message']) {
-    await startFromTap(page, { kind, refId: 'removed' });
+  for (const kind of ['request', 'bookingChange', 'message', 'settlement']) {
+    await startFromTap(page, { ...newestOf(kind), refId: 'removed' });
     await page.getByText('This is no longer available.').waitFor();
   }
 });
