@@ -1,6 +1,28 @@
 import mongoose from 'mongoose';
 
+import { watchForOutages } from './outages.js';
+
 const { MongoNetworkError, MongoServerSelectionError } = mongoose.mongo;
+
+const OUTAGE_LABELS = [
+  'TransientTransactionError',
+  'RetryableWriteError',
+  'UnknownTransactionCommitResult',
+];
+// What a member answers while it stops, steps down or catches up. Reads get no label.
+const OUTAGE_CODES = Object.values({
+  CursorNotFound: 43,
+  ShutdownInProgress: 91,
+  ReadConcernMajorityNotAvailableYet: 134,
+  PrimarySteppedDown: 189,
+  ExceededTimeLimit: 262,
+  TransactionExceededLifetimeLimitSeconds: 290,
+  NotWritablePrimary: 10107,
+  InterruptedAtShutdown: 11600,
+  InterruptedDueToReplStateChange: 11602,
+  NotPrimaryNoSecondaryOk: 13435,
+  NotPrimaryOrSecondary: 13436,
+});
 
 // Indexes are built once, before serving, and a lost database fails a call instead of queueing it.
 mongoose.set({ autoIndex: false, autoCreate: false, bufferCommands: false, strictQuery: 'throw' });
@@ -13,8 +35,11 @@ export async function connectDatabase(url) {
     writeConcern: { w: 'majority' },
     readConcern: { level: 'majority' },
     serverSelectionTimeoutMS: 2500,
-    heartbeatFrequencyMS: 2000,
+    // A member that is silent for the sum of these two counts as lost.
+    heartbeatFrequencyMS: 1000,
+    connectTimeoutMS: 3000,
   });
+  watchForOutages(connection.getClient());
 }
 
 export const disconnectDatabase = () => mongoose.disconnect();
@@ -30,6 +55,5 @@ export const isDatabaseOutage = (error) =>
   GOING_DOWN.includes(error.code) ||
   error instanceof MongoNetworkError ||
   error instanceof MongoServerSelectionError ||
-  ['TransientTransactionError', 'RetryableWriteError', 'UnknownTransactionCommitResult'].some(
-    (label) => error.hasErrorLabel?.(label),
-  );
+  OUTAGE_CODES.includes(error.code) ||
+  OUTAGE_LABELS.some((label) => error.hasErrorLabel?.(label));

@@ -1,6 +1,6 @@
 import { newId } from '../utils/ids.js';
-import { Refusal } from '../utils/Refusal.js';
 import { connection } from './connection.js';
+import { unavailable, unlessOutage } from './outages.js';
 
 export const OUTBOX = 'outbox';
 
@@ -63,16 +63,24 @@ class UnitOfWork {
   }
 }
 
-/** Runs `work(unit)` atomically. It is run again after a conflict, so it must have no other effects. */
-export function runUnitOfWork(work) {
-  const startedAt = performance.now();
-  return connection.getClient().withSession((session) =>
-    session.withTransaction(async () => {
-      if (performance.now() - startedAt > GIVE_UP_AFTER) throw new Refusal(503, 'unavailable');
-      const unit = new UnitOfWork(session);
-      const result = await work(unit);
-      await unit.flush();
-      return result;
-    }, TRANSACTION),
-  );
+/**
+ * Runs `work(unit)` atomically. It is run again after a conflict, so it must have no other effects.
+ * A caller that queued first passes the `performance.now()` at which its wait began.
+ */
+export function runUnitOfWork(work, waitingSince = performance.now()) {
+  let answered = false;
+
+  async function attempt(session) {
+    if (answered || performance.now() - waitingSince > GIVE_UP_AFTER) throw unavailable();
+    const unit = new UnitOfWork(session);
+    const result = await work(unit);
+    await unit.flush();
+    // Its caller has been told that it failed, so it must not commit once the database is back.
+    if (answered) throw unavailable();
+    return result;
+  }
+
+  return unlessOutage(() =>
+    connection.getClient().withSession((session) => session.withTransaction(attempt, TRANSACTION)),
+  ).finally(() => (answered = true));
 }

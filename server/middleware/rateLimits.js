@@ -3,6 +3,7 @@ import { RateLimiterMemory, RateLimiterMongo, RateLimiterRes } from 'rate-limite
 import { settings } from '../config/settings.js';
 import { keyedHash } from '../controllers/auth/tokens.js';
 import { connection } from '../database/connection.js';
+import { unlessOutage } from '../database/outages.js';
 import { tooSoon } from '../utils/Refusal.js';
 
 const callsPerAccount = new RateLimiterMemory({ points: settings.requestsPerMinute, duration: 60 });
@@ -46,6 +47,6 @@ export async function limitTries(req, res, next) {
 }
 
 export async function limitCodes(req, res, next) {
-  await spend(codesPerAddress, keyedHash(`address ${req.ip}`));
+  await unlessOutage(() => spend(codesPerAddress, keyedHash(`address ${req.ip}`)));
   next();
 }

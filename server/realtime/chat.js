@@ -1,6 +1,7 @@
 import { messageInput, readMarkInput } from '#rules/inputs/chat';
 import { recordId } from '#rules/inputs/fields';
 import { markMessagesRead, sendMessage } from '../controllers/chat/messages.js';
+import { unlessOutage } from '../database/outages.js';
 import { describeFailure } from '../middleware/errors.js';
 import { checkInput } from '../middleware/input.js';
 import { spendCall } from '../middleware/rateLimits.js';
@@ -20,7 +21,7 @@ async function answer(actor, { schema, run }, payload) {
   try {
     await spendCall(actor);
     const { conversationId, ...input } = checkInput(schema, payload, actor.t);
-    return await run(actor, { id: conversationId, ...input });
+    return await unlessOutage(() => run(actor, { id: conversationId, ...input }));
   } catch (failure) {
     const { status, error } = describeFailure(failure, actor.t);
     return { error: { ...error, status } };

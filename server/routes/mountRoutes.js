@@ -3,6 +3,7 @@ import express from 'express';
 import { auditRider } from '../controllers/operator/audit.js';
 import { runOnce } from '../controllers/support/idempotency.js';
 import { transact } from '../controllers/support/transactions.js';
+import { unlessOutage } from '../database/outages.js';
 import { admitRoles } from '../middleware/callers.js';
 import { checkInput, readJsonBody } from '../middleware/input.js';
 import { limitCalls } from '../middleware/rateLimits.js';
@@ -45,9 +46,9 @@ function createHandler(route, takesKey) {
     }
 
     const key = takesKey && req.get('Idempotency-Key');
-    const result = await (key
-      ? runOnce(actor, { key, request: [route.on, input], run, reread: route.reread })
-      : run());
+    const result = await unlessOutage(() =>
+      key ? runOnce(actor, { key, request: [route.on, input], run, reread: route.reread }) : run(),
+    );
 
     if (route.send) await route.send(result, req, res);
     else if (result === undefined) res.status(204).end();

@@ -15,13 +15,13 @@ const liveProvider = (id) => ({ _id: id, status: { $ne: 'deleted' } });
  * Runs `work(unit)` in a transaction. An actor's `riders` (an idempotency receipt, an audit
  * entry) are written with the first transaction that commits.
  */
-export async function transact(actor, work) {
+export async function transact(actor, work, waitingSince) {
   const result = await runUnitOfWork(async (unit) => {
     unit.actor = actor;
     const outcome = await work(unit);
     actor.riders?.forEach((ride) => ride(unit, outcome));
     return outcome;
-  });
+  }, waitingSince);
   actor.riders?.splice(0);
   return result;
 }
@@ -33,15 +33,20 @@ export async function transact(actor, work) {
  */
 export function withProvider(actor, providerId, work, { evenDeleted = false } = {}) {
   const filter = evenDeleted ? { _id: providerId } : liveProvider(providerId);
+  const waitingSince = performance.now();
   return queues.acquire(providerId, () =>
-    transact(actor, async (unit) => {
-      const provider = await Provider.collection.findOneAndUpdate(
-        filter,
-        { $inc: { lockCount: 1 } },
-        { session: unit.session },
-      );
-      return work(unit, found(provider));
-    }),
+    transact(
+      actor,
+      async (unit) => {
+        const provider = await Provider.collection.findOneAndUpdate(
+          filter,
+          { $inc: { lockCount: 1 } },
+          { session: unit.session },
+        );
+        return work(unit, found(provider));
+      },
+      waitingSince,
+    ),
   );
 }
 
