@@ -176,6 +176,35 @@ test('reconciliation names each planted mismatch', async () => {
   await assertReconciled(server);
 });
 
+test('a backlog larger than one batch is released in full', async () => {
+  const provider = await approvedProvider(server);
+  await completedBooking(parent, provider);
+  const rows = server.db.collection('transactions');
+  const earning = await rows.findOne({ providerId: provider.id });
+  const copies = Array.from({ length: 449 }, (_, n) => ({
+    ...earning,
+    _id: `copy-${n}`,
+    bookingId: `copy-${n}`,
+  }));
+  await rows.insertMany(copies);
+  await server.db
+    .collection('providers')
+    .updateOne({ _id: provider.id }, { $mul: { 'wallet.pending': 450 } });
+  // Moving zone recounts the totals, which the copies are not in.
+  await ok(provider.patch('/profile', { timeZone: 'Asia/Dubai' }));
+
+  const seen = new Set();
+  await server.clock.set(earning.releaseAt);
+  await eventually(async () => {
+    const { pending } = await storedWallet(provider);
+    const balances = await balancesOf(provider);
+    seen.add(balances.join());
+    return pending === 0;
+  });
+  assert.deepEqual([...seen], [`${450 * 6800},0`]);
+  await assertReconciled(server);
+});
+
 test('after downtime, two processes release once, also for a deleted provider', async () => {
   const [provider, gone] = [await approvedProvider(server), await approvedProvider(server)];
   await completedBooking(parent, provider);

@@ -15,7 +15,7 @@ th { color: #173b6c; border-bottom: 1.5pt solid #173b6c; }
 small { display: block; color: #5e6e84; font-size: 7pt; white-space: nowrap; }
 .date, .figure { white-space: nowrap; }
 .details { overflow-wrap: anywhere; }
-.figure { text-align: end; font-variant-numeric: tabular-nums; }
+.figure { text-align: right; font-variant-numeric: tabular-nums; }
 .edge { font-weight: 700; }`;
 
 // The reference goes under the details, which leaves a portrait page room for the amounts.
