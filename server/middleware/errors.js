@@ -7,7 +7,7 @@ function toRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error instanceof URIError) return new Refusal(404, 'not_found');
   // The web build's files are served with Range and If-Match support.
-  if ([412, 416].includes(error.status)) return new Refusal(error.status, 'bad_range');
+  if ([412, 416].includes(error.status)) return new Refusal(error.status, 'invalid_input');
   if (isDatabaseOutage(error)) return new Refusal(503, 'unavailable');
   log.error({ err: error }, 'A call failed');
   return new Refusal(500, 'internal');

@@ -3,11 +3,16 @@ import { after, test } from 'node:test';
 
 import { eventually, launchServer, newPhone, ok, refused, signIn } from './support/index.js';
 
-const server = await launchServer({ env: { NODE_ENV: 'production', SMTP_URL: '' } });
+const env = { NODE_ENV: 'production', SMTP_URL: '', OPERATORS: 'boss.example.com' };
+const server = await launchServer({ env });
 after(() => server.stop());
 
 const askCode = (via, body) => via.post('/auth/otp/request', body);
 const printedMessages = ({ logs }) => logs.filter((line) => /sign-in code is/.test(line));
+
+test('a mistyped operator is reported at start-up', () => {
+  assert.match(server.logs.join('\n'), /An entry of OPERATORS is no phone or e-mail/);
+});
 
 test('production refuses a channel without a gateway by name, and prints no code', async () => {
   const byMail = { email: 'nanny@example.com' };

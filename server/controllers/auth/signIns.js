@@ -4,6 +4,7 @@ import { Device } from '../../models/Device.js';
 import { Parent } from '../../models/Parent.js';
 import { Provider } from '../../models/Provider.js';
 import { readContact } from '../../utils/contacts.js';
+import { log } from '../../utils/log.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { transact } from '../support/transactions.js';
 import { isRevoked, rememberRevoked, revokeDevices } from './revocations.js';
@@ -11,6 +12,7 @@ import { readToken, signToken, TOKEN_LIFE } from './tokens.js';
 
 const PROFILES = { provider: Provider, parent: Parent };
 const operators = new Set(settings.operators.map(readContact));
+if (operators.has(null)) log.warn('An entry of OPERATORS is no phone or e-mail, and is ignored');
 
 export const maySignInAs = (role, target) => role !== 'operator' || operators.has(target);
 
