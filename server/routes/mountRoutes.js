@@ -18,7 +18,7 @@ import { limitCalls } from '../middleware/rateLimits.js';
  *   run       the controller, called with the actor and one input: query, body and path parameters
  *   reread    reads the record that a POST returned, for a repeat of its Idempotency-Key
  *   before    more middleware; `upload: true` adds the file that it leaves to the input
- *   send      writes a reply that is not JSON; `produces` names its media type
+ *   send      writes a reply that is not JSON; `produces` names its media type, `ranges` a 206
  *   status    200 unless given; no result is 204
  */
 

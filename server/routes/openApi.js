@@ -14,10 +14,11 @@ const keyHeader = z.object({
   }),
 });
 
-function describeSuccess({ reply, produces, status = 200 }) {
+function describeSuccess({ reply, produces, status = 200, ranges }) {
   if (!reply && !produces) return { 204: { description: 'Done' } };
   const content = produces ? { [produces]: { schema: binary } } : json(reply);
-  return { [status]: { description: 'Success', content } };
+  const part = ranges && { 206: { description: 'The part that a Range header names', content } };
+  return { [status]: { description: 'Success', content }, ...part };
 }
 
 function describeBody({ body, upload }) {

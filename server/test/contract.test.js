@@ -91,6 +91,12 @@ test('after all those changes, every read still answers each role as documented'
   }
 });
 
+test('a part of a file is a documented reply', async () => {
+  for (const [operation, call] of calls.filter(([{ name }]) => name.startsWith('GET /media/'))) {
+    await expectStatus(206, operation, { ...call, headers: { Range: 'bytes=0-9' } });
+  }
+});
+
 test('query parameters are documented with the types that they stand for', () => {
   const inbox = operations.find(({ name }) => name === 'GET /notifications').parametersIn('query');
   assert.deepEqual(Object.fromEntries(inbox.map(({ name, schema }) => [name, schema.type])), {
