@@ -116,9 +116,8 @@ test('a preset reason reaches the parent in the parent’s language', async () =
   const seen = await ok(parent.get(`/parent/bookings/${request.id}`, { language: 'ar' }));
   assert.equal(seen.statusHistory.at(-1).reason, `المكان بعيد: ${reason}`);
   const { items } = await ok(parent.get('/notifications', { language: 'ar' }));
-  assert.ok(
-    items.find(({ refId }) => refId === request.id).body.endsWith(`المكان بعيد: ${reason}`),
-  );
+  // A notice can reach a lock screen, so it ends with the preset and holds nothing typed.
+  assert.match(items.find(({ refId }) => refId === request.id).body, /المكان بعيد$/);
 });
 
 test('Start opens 15 minutes early and stays open, and the overdue are listed', async () => {
