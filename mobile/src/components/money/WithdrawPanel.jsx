@@ -17,7 +17,10 @@ function Shortfall({ wallet: { available, minimum }, reachedAt }) {
     : t('wallet.minimum', amounts);
   return (
     <Note icon="progress-clock" title={t('wallet.missing', amounts)} message={message}>
-      <View aria-hidden className="h-2 flex-row overflow-hidden rounded-full bg-amber-line">
+      <View
+        aria-hidden
+        className="h-2 flex-row overflow-hidden rounded-full border border-amber-line bg-white"
+      >
         <View className="bg-amber" style={{ flex: Math.max(0, available) / minimum }} />
       </View>
     </Note>
