@@ -31,6 +31,7 @@ const STEPS = {
     // These spend much of their time waiting for the database's disk.
     await nodeTests('server/test', cores + 1, filters);
   },
+  soak: (filters) => nodeTests('soak', 1, filters),
   component: (filters) =>
     npm('test', '--workspace', 'mobile', '--', `--maxWorkers=${cores}`, ...filters),
   async export() {
