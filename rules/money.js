@@ -20,6 +20,12 @@ export function divideHalfUp(dividend, divisor) {
   return (dividend - remainder) / divisor + (remainder * 2 >= divisor ? 1 : 0);
 }
 
+/** The same figure in another currency's minor units: 40.00 becomes 40.000, not 4.000. */
+export function keepFigure(amount, from, to) {
+  const shift = exponentOf(to) - exponentOf(from);
+  return shift >= 0 ? amount * 10 ** shift : divideHalfUp(amount, 10 ** -shift);
+}
+
 /** 6694 in KWD is `6.694`. */
 export function toDecimalText(amount, currency) {
   const exponent = exponentOf(currency);

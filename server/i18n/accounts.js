@@ -1,5 +1,6 @@
 export default {
   en: {
+    formerProvider: 'A former provider',
     signInText: {
       subject: 'Your sign-in code',
       body: 'Your Childcare sign-in code is {{code}}. It lasts five minutes. Do not share it.',
@@ -12,6 +13,8 @@ export default {
       no_sms_gateway: 'Sign-in by phone is not available. Use an e-mail address',
       no_mail_server: 'Sign-in by e-mail is not available. Use a phone number',
       delivery_failed: 'The code could not be sent. Try again',
+      bookings_open: 'Complete or cancel your accepted and active bookings first',
+      settlement_open_deleting: 'Wait until your open settlement is paid or rejected',
       profile_exists: 'This account already has a profile',
       profile_needed: 'Set up your profile first',
       profile_incomplete: 'The profile is not ready for review yet',
@@ -38,6 +41,7 @@ export default {
     },
   },
   ar: {
+    formerProvider: 'مقدّم رعاية سابق',
     signInText: {
       subject: 'رمز تسجيل الدخول',
       body: 'رمز دخولك إلى تطبيق الرعاية هو {{code}}. صالح لخمس دقائق. لا تشاركه مع أحد.',
@@ -50,6 +54,8 @@ export default {
       no_sms_gateway: 'تسجيل الدخول بالهاتف غير متاح. استخدم البريد الإلكتروني',
       no_mail_server: 'تسجيل الدخول بالبريد الإلكتروني غير متاح. استخدم رقم الهاتف',
       delivery_failed: 'تعذّر إرسال الرمز. أعد المحاولة',
+      bookings_open: 'أكمل حجوزاتك المقبولة والجارية أو ألغِها أولًا',
+      settlement_open_deleting: 'انتظر حتى يُدفع طلب التسوية المفتوح أو يُرفض',
       profile_exists: 'لهذا الحساب ملف شخصي بالفعل',
       profile_needed: 'أنشئ ملفك الشخصي أولًا',
       profile_incomplete: 'الملف غير جاهز للمراجعة بعد',

@@ -7,6 +7,7 @@ import {
   serviceInput,
   serviceOrderInput,
 } from '#rules/inputs/profile';
+import { deleteAccount, previewDeletion } from '../controllers/profile/deletion.js';
 import * as profile from '../controllers/profile/profile.js';
 import * as qualifications from '../controllers/profile/qualifications.js';
 import { listReviews } from '../controllers/profile/reviews.js';
@@ -14,7 +15,7 @@ import * as services from '../controllers/profile/services.js';
 import { pageQuery } from '../controllers/support/paging.js';
 import { forRoles } from './mountRoutes.js';
 import { ATTACHING } from './refusals.js';
-import { count, pageOf, text } from './replies/common.js';
+import { count, money, pageOf, text } from './replies/common.js';
 import {
   providerReply,
   qualificationReply,
@@ -22,6 +23,8 @@ import {
   reviewReply,
   serviceReply,
 } from './replies/profiles.js';
+
+const DELETION_BLOCKERS = ['bookings_open', 'settlement_open'];
 
 export const profileRoutes = forRoles(
   ['provider'],
@@ -49,6 +52,24 @@ export const profileRoutes = forRoles(
       reply: providerReply,
       refuses: { 409: ['currency_locked'], 422: ATTACHING },
       run: profile.editProfile,
+    },
+    {
+      on: 'GET /profile/deletion',
+      summary: 'What deleting the account would mean, and what blocks it',
+      reply: z.object({
+        blockedBy: z.enum(DELETION_BLOCKERS).nullable(),
+        message: text.optional(),
+        balance: money,
+        currency: text,
+        openRequests: count,
+      }),
+      run: previewDeletion,
+    },
+    {
+      on: 'DELETE /profile',
+      summary: 'Delete the account and its personal data. The books stay, anonymised',
+      refuses: { 409: DELETION_BLOCKERS },
+      run: deleteAccount,
     },
     {
       on: 'POST /profile/submit',

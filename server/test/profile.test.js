@@ -126,3 +126,14 @@ test('services are edited, switched off and reordered', async () => {
     ['Pick-up', 'Dinner'],
   );
 });
+
+test('prices keep their figures when the currency changes', async () => {
+  const services = [{ name: 'Dinner', price: 1250, unit: 'perBooking' }];
+  const provider = await pendingProvider(server, { services });
+  const pricesIn = async (currency) => [
+    (await ok(provider.patch('/profile', { currency }))).baseHourlyRate,
+    (await allItems(provider, '/services'))[0].price,
+  ];
+  assert.deepEqual(await pricesIn('KWD'), [40000, 12500]);
+  assert.deepEqual(await pricesIn('JPY'), [40, 13]);
+});

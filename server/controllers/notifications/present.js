@@ -7,9 +7,11 @@ export const outcomeOf = ({ outcome, params }) =>
 /** The `title` and `body` of a notice. A part of the body that comes out empty is left off. */
 export function wordNotice({ textKey, params = {} }, language) {
   const { reasonCode } = params;
-  const values = reasonCode
-    ? { ...params, reason: fillTemplate(language, `reasons.${reasonCode}`, params) }
-    : params;
+  const values = {
+    ...params,
+    ...(reasonCode && { reason: fillTemplate(language, `reasons.${reasonCode}`, params) }),
+    ...(params.name === '' && { name: fillTemplate(language, 'formerProvider', params) }),
+  };
   return {
     title: fillTemplate(language, `notices.${textKey}.title`, values),
     body: fillTemplate(language, `notices.${textKey}.body`, values).replace(/ (· )?$/, ''),

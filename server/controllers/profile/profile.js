@@ -1,3 +1,5 @@
+import { MAX_PRICE } from '#rules/limits';
+import { keepFigure } from '#rules/money';
 import { missingForReview } from '#rules/profileReview';
 import { Account } from '../../models/Account.js';
 import { Provider } from '../../models/Provider.js';
@@ -93,6 +95,10 @@ export const editProfile = (actor, input) =>
     const changes = { ...input };
     if (input.currency && input.currency !== provider.currency) {
       if (provider.currencyLocked) throw new Refusal(409, 'currency_locked');
+      const carry = (price) =>
+        Math.min(keepFigure(price, provider.currency, input.currency), MAX_PRICE);
+      changes.baseHourlyRate ??= carry(provider.baseHourlyRate);
+      changes.services = provider.services.map((one) => ({ ...one, price: carry(one.price) }));
     }
     if (input.timeZone && input.timeZone !== provider.timeZone) {
       await rebuildTotals(unit, { ...provider, timeZone: input.timeZone });
