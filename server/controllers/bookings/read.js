@@ -36,7 +36,7 @@ async function chooseList(actor, { status, segment, date, order }, now) {
       segment === 'past'
         ? { closedAt: { $lte: now } }
         : { status: { $in: ON_CALENDAR }, ...notLapsedAt(now) };
-    const day = localDayOf(date, (await readProvider(actor.id, 'timeZone')).timeZone);
+    const day = localDayOf(date, (await readProvider(actor.id, { timeZone: 1 })).timeZone);
     const filter = {
       utcDays: { $in: utcDaysOf(day) },
       start: { $lt: new Date(day.end) },

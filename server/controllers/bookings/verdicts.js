@@ -7,7 +7,7 @@ import { byStart, findOverlapping } from './queries.js';
 // A centre's full slot can involve hundreds of bookings; the first few explain it.
 const MOST_NAMED = 50;
 
-const DECIDING_FIELDS = 'type status capacity timeZone availability';
+const DECIDING_FIELDS = { type: 1, status: 1, capacity: 1, timeZone: 1, availability: 1 };
 
 const nameBookings = (bookings) =>
   bookings

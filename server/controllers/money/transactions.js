@@ -14,7 +14,7 @@ export const presentTransaction = ({ _id, ...row }, now) => ({
 /** A bound is an instant, or a local date that counts in full. */
 async function timeFilter(actor, { from, to }) {
   if (!from && !to) return {};
-  const { timeZone } = await readProvider(actor.id, 'timeZone');
+  const { timeZone } = await readProvider(actor.id, { timeZone: 1 });
   const edge = (bound, side) =>
     bound instanceof Date ? bound : new Date(localDayOf(bound, timeZone)[side]);
   return {

@@ -18,7 +18,7 @@ export async function listReminders(actor) {
   const soonest = (filter, by) =>
     findOutlines({ providerId, ...filter }, { sort: { [by]: 1 }, limit: MOST_REMINDERS });
   const [provider, earnings, ...bookings] = await Promise.all([
-    readProvider(providerId, 'alerts timeZone currency'),
+    readProvider(providerId, { alerts: 1, timeZone: 1, currency: 1 }),
     Transaction.find(heldAt(providerId, now), 'amount releaseAt')
       .sort('releaseAt')
       .limit(MOST_REMINDERS)

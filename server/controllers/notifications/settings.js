@@ -19,7 +19,7 @@ async function textAddressOf({ id }) {
 }
 
 export const readAlertSettings = async (actor) => ({
-  ...alertSettingsOf(await readProvider(actor.id, 'alerts')),
+  ...alertSettingsOf(await readProvider(actor.id, { alerts: 1 })),
   fallbackTo: await textAddressOf(actor),
 });
 

@@ -11,7 +11,7 @@ import { ratingOf } from './profile.js';
 export async function listReviews(actor, query) {
   const [page, provider] = await Promise.all([
     readPage(Review, { providerId: actor.id }, query, { by: 'createdAt' }),
-    readProvider(actor.id, 'stars'),
+    readProvider(actor.id, { stars: 1 }),
   ]);
   const distribution = Object.fromEntries(provider.stars.map((count, index) => [index + 1, count]));
   return { ...presentPage(page), ...ratingOf(provider), distribution };

@@ -53,9 +53,9 @@ export function withProvider(actor, providerId, work, { evenDeleted = false } = 
 /** `withProvider` for a provider's own calls. */
 export const asProvider = (actor, work) => withProvider(actor, actor.id, work);
 
-/** Reads a provider without the lock. `fields` is a projection. */
-export const readProvider = async (id, fields, session) =>
-  found(await Provider.findOne(liveProvider(id), fields, { session }).lean());
+/** Reads a provider without the lock. */
+export const readProvider = async (id, projection, session) =>
+  found(await Provider.collection.findOne(liveProvider(id), { projection, session }));
 
 /** Runs `read(session)` on one snapshot, for reads that must agree with each other. */
 export const readTogether = (read) => runUnitOfWork(({ session }) => read(session));
