@@ -48,6 +48,9 @@ test('acceptance check 1: new account', async (t) => {
     services: 'Offer extras such as',
     reviews: 'No reviews yet',
     profile: 'Add a course, degree or licence',
+    transactions: 'No transactions yet',
+    wallet: 'No settlements yet',
+    notifications: 'will appear here as they happen',
   };
   for (const [path, explanation] of Object.entries(emptyLists)) {
     await page.goto(path);

@@ -15,13 +15,12 @@ function Tab({ name, count, active, onPress }) {
     <Pressable
       role="tab"
       aria-selected={active}
-      aria-label={count ? t('common.withCount', { label, number: count }) : label}
       onPress={onPress}
       className="min-h-16 grow items-center justify-center gap-0.5 active:opacity-70"
     >
       <View>
         <Icon name={TABS[name].icon} size={24} color={color} />
-        <CountBadge count={count} className="absolute -top-2 start-4" />
+        <CountBadge count={count} label={String(count)} className="absolute -top-2 start-4" />
       </View>
       <Text
         variant="caption"

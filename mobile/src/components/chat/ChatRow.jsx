@@ -34,7 +34,6 @@ export function ChatRow({ conversation, onPress }) {
   );
   const preview = previewOf(unsent.at(-1) ?? lastMessage, t);
   const flag = flagOf(conversation, unsent);
-  const flagText = flag && t(`chat.${flag.key}`);
   const unread = unreadCount > 0 && t('chat.unread', { number: unreadCount });
 
   return (
@@ -42,9 +41,6 @@ export function ChatRow({ conversation, onPress }) {
       padding="row"
       fill={unread ? 'unread' : 'white'}
       className="flex-row items-center gap-3"
-      aria-label={format.list(
-        [parent.displayName, unread, preview, when, flagText].filter(Boolean),
-      )}
       onPress={onPress}
     >
       <Avatar name={parent.displayName} url={parent.photoUrl} size={48} />
@@ -66,8 +62,8 @@ export function ChatRow({ conversation, onPress }) {
           >
             {preview}
           </Text>
-          {flag && <Pill label={flagText} tint={flag.tint} />}
-          <CountBadge count={unreadCount} />
+          {flag && <Pill label={t(`chat.${flag.key}`)} tint={flag.tint} />}
+          <CountBadge count={unreadCount} label={unread} />
         </View>
       </View>
     </Card>

@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { classes } from '../../utils/classes';
 import { Text } from './Text';
 
-/** Hidden from screen readers: the control that carries it says the count in its own label. */
-export function CountBadge({ count, className }) {
+/** Screen readers hear its `label`. Without one, the control that carries it says the count. */
+export function CountBadge({ count, label, className }) {
   if (!count) return null;
   return (
     <View
-      aria-hidden
+      {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       className={classes(
         'min-h-5 min-w-5 items-center justify-center rounded-full bg-orange px-1',
         className,
