@@ -103,9 +103,10 @@ test('50 simultaneous accepts over two processes fill one place once', async () 
   const provider = await approvedProvider(server);
   const phones = [provider, provider.via(await server.sibling())];
   const windows = [tuesday('10:00', '12:00'), tuesday('11:00', '13:00')];
-  const requests = await Promise.all(
-    Array.from({ length: 50 }, (_, index) => requestBooking(parent, provider, windows[index % 2])),
-  );
+  const requests = [];
+  while (requests.length < 50) {
+    requests.push(await requestBooking(parent, provider, windows[requests.length % 2]));
+  }
   const replies = await Promise.all(
     requests.map((request, index) => accept(phones[index % 2], request)),
   );

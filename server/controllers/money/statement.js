@@ -14,7 +14,11 @@ export const TEXT_COLUMNS = ['date', 'type', 'details', 'reference'];
 export const AMOUNT_COLUMNS = ['gross', 'fee', 'refunded', 'amount', 'balance'];
 
 async function readOpening(providerId, month, session) {
-  const provider = await readProvider(providerId, { displayName: 1, currency: 1, timeZone: 1 }, session);
+  const provider = await readProvider(
+    providerId,
+    { displayName: 1, currency: 1, timeZone: 1 },
+    session,
+  );
   const earlier = await MonthlyTotal.collection
     .find({ providerId, month: { $lt: month } }, { projection: { movement: 1 }, session })
     .toArray();

@@ -13,7 +13,8 @@ const serviceIn = (services, id) => found(services.find((service) => service.id 
 const saveServices = (unit, provider, services) =>
   presentServices(changeProvider(unit, provider, { services }));
 
-const readServices = async (actor) => presentServices(await readProvider(actor.id, { services: 1 }));
+const readServices = async (actor) =>
+  presentServices(await readProvider(actor.id, { services: 1 }));
 
 export const listServices = async (actor, query) => slicePage(await readServices(actor), query);
 

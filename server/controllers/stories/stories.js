@@ -39,7 +39,10 @@ function findTodaysBookings({ _id, timeZone }, now, session) {
 }
 
 export async function listAudience(actor) {
-  const bookings = await findTodaysBookings(await readProvider(actor.id, { timeZone: 1 }), new Date());
+  const bookings = await findTodaysBookings(
+    await readProvider(actor.id, { timeZone: 1 }),
+    new Date(),
+  );
   return { items: bookings.sort(byStart).map(({ expiresAt, ...rest }) => rest), nextCursor: null };
 }
 
