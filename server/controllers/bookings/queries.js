@@ -1,6 +1,6 @@
 import { HOLDING_STATUSES } from '#rules/bookingStates';
 import { DAY } from '#rules/durations';
-import { overlaps } from '#rules/intervals';
+import { joinIntervals, overlaps } from '#rules/intervals';
 import { Booking, BY_DAY, BY_STATUS } from '../../models/Booking.js';
 import { found } from '../../utils/Refusal.js';
 
@@ -21,6 +21,8 @@ const ONE_BATCH = 10_000;
 
 export const ON_CALENDAR = ['requested', 'accepted', 'active', 'completed'];
 
+const asNumbers = ({ start, end }) => ({ start: +start, end: +end });
+
 export function utcDaysOf({ start, end }) {
   const first = Math.floor(start / DAY);
   return Array.from({ length: Math.ceil(end / DAY) - first }, (_, offset) => first + offset);
@@ -37,13 +39,23 @@ export const findOutlines = (filter, options) =>
     .toArray();
 
 /** Outlines of a provider's bookings in `statuses` that overlap any of `windows`. */
-export async function findOverlapping(providerId, windows, statuses, session) {
-  const utcDays = [...new Set(windows.flatMap(utcDaysOf))];
+export async function findOverlapping(providerId, windows, statuses, session, exceptIds) {
+  // Comparing Dates is many times slower than comparing numbers.
+  const spans = joinIntervals(windows.map(asNumbers));
+  const utcDays = [...new Set(spans.flatMap(utcDaysOf))];
   const onThoseDays = await findOutlines(
-    { providerId, utcDays: { $in: utcDays }, status: { $in: statuses } },
+    {
+      providerId,
+      utcDays: { $in: utcDays },
+      status: { $in: statuses },
+      ...(exceptIds && { _id: { $nin: exceptIds } }),
+    },
     { hint: BY_DAY, session },
   );
-  return onThoseDays.filter((booking) => windows.some((window) => overlaps(booking, window)));
+  return onThoseDays.filter((booking) => {
+    const own = asNumbers(booking);
+    return spans.some((span) => overlaps(own, span));
+  });
 }
 
 export const findHeldFrom = (providerId, now, session) =>

@@ -13,7 +13,7 @@ const nameBookings = (bookings) =>
   bookings
     .toSorted(byStart)
     .slice(0, MOST_NAMED)
-    .map(({ id, parentName, start, end }) => ({ id, parentName, start, end }));
+    .map(({ id, parentName, start, end }) => presentSpan({ start, end, id, parentName }));
 
 /** Why a request cannot be accepted: its closed minutes, or its full ones and who fills them. */
 export const evidenceOf = ({ closed, full, filledBy }) => ({
@@ -28,6 +28,18 @@ function presentVerdict(verdict, t) {
   return { ok, code, message: t(`errors.${code}`), ...evidenceOf(verdict) };
 }
 
+/** One small shape with numeric instants, since every pair of these gets compared. */
+const toWeigh = ({ id, parentId, status, start, end, expiresAt }, parentName, childCount) => ({
+  id,
+  parentId,
+  parentName,
+  childCount,
+  status,
+  start: +start,
+  end: +end,
+  expiresAt: +expiresAt,
+});
+
 /** Adds `acceptance` to the requests among presented bookings. */
 export async function addVerdicts(actor, bookings, now) {
   const requests = bookings.filter(({ status }) => status === 'requested');
@@ -37,19 +49,20 @@ export async function addVerdicts(actor, bookings, now) {
     start: start - TRAVEL_MARGIN,
     end: +end + TRAVEL_MARGIN,
   }));
-  const [provider, nearby] = await Promise.all([
+  // Another phone may accept one of these between the two reads: it must not block itself.
+  const ids = requests.map(({ id }) => id);
+  const [provider, others] = await Promise.all([
     readProvider(actor.id, DECIDING_FIELDS),
-    findOverlapping(actor.id, windows, ['requested', ...HOLDING_STATUSES]),
+    findOverlapping(actor.id, windows, ['requested', ...HOLDING_STATUSES], undefined, ids),
   ]);
-  // Another phone may have accepted one of these between the two reads: it never blocks itself.
-  const listed = requests.map((request) => ({
-    ...request,
-    parentName: request.parent.displayName,
-    childCount: request.children.length,
-  }));
-  const others = nearby.filter(({ id }) => !listed.some((request) => request.id === id));
-  const assess = createAssessor({ provider, nearby: [...listed, ...others], now });
+  const nearby = [
+    ...requests.map((request) =>
+      toWeigh(request, request.parent.displayName, request.children.length),
+    ),
+    ...others.map((other) => toWeigh(other, other.parentName, other.childCount)),
+  ];
+  const assess = createAssessor({ provider, nearby, now });
   requests.forEach((request, index) => {
-    request.acceptance = presentVerdict(assess(listed[index]), actor.t);
+    request.acceptance = presentVerdict(assess(nearby[index]), actor.t);
   });
 }
