@@ -14,6 +14,7 @@ import {
   launchApp,
   ok,
   parentWithChildren,
+  recordSystemAlerts,
   requestBooking,
   screenshot,
   setVisibility,
@@ -86,8 +87,11 @@ test('a request arrives in two windows, is accepted in one and settled in the ot
 test('a hidden tab raises the browser’s notification, unseen, and its button accepts', async (t) => {
   const provider = await approvedProvider(server);
   const page = await openLive(t, { as: provider, permissions: ['notifications'] });
+  await recordSystemAlerts(page);
   await setVisibility(page, 'hidden');
   const booking = await requestBooking(reem, provider);
+  // Listing notifications while one is being raised can make Chromium forget it.
+  await page.waitForFunction(() => window.hasShown);
   const shown = await eventually(async () => (await systemAlertsOf(page))[0]);
   assert.deepEqual(shown, ['New request from Reem Al-Harbi', 'Accept', 'Reject']);
   await server.clock.advance(30_000);
@@ -102,7 +106,7 @@ test('a hidden tab raises the browser’s notification, unseen, and its button a
     self.dispatchEvent(Object.assign(tap, { waitUntil: (work) => work.catch(() => {}) }));
   });
   await eventually(async () => (await statusOf(provider, booking)) === 'accepted');
-  assert.deepEqual(await systemAlertsOf(page), []);
+  await eventually(async () => (await systemAlertsOf(page)).length === 0);
 });
 
 for (const [language, dismiss] of [

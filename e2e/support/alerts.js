@@ -21,7 +21,9 @@ export const recordSystemAlerts = (page) =>
     window.raised = [];
     prototype.showNotification = function record(title, options) {
       window.raised.push(options.tag);
-      return show.call(this, title, options);
+      const showing = show.call(this, title, options);
+      showing.then(() => (window.hasShown = true));
+      return showing;
     };
   });
 
