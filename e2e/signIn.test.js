@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { gzipSync } from 'node:zlib';
 
-import { approvedProvider, launchApp, MINUTE, ok, sentCode, signIn } from './support/index.js';
+import {
+  gzippedScriptBytes,
+  approvedProvider,
+  launchApp,
+  MINUTE,
+  ok,
+  sentCode,
+  signIn,
+} from './support/index.js';
 
 const app = await launchApp();
 after(app.stop);
@@ -79,14 +86,6 @@ test('a bad number and a wrong code are refused inline, and a link survives sign
 test('the first screen needs at most 600 kB of gzipped JavaScript', async (t) => {
   const page = await app.open(t);
   await page.getByLabel('Phone number or e-mail').waitFor();
-  const loaded = await page.evaluate(() =>
-    performance.getEntriesByType('resource').map(({ name }) => name),
-  );
-  const scripts = [...new Set(loaded)].filter((url) => url.endsWith('.js'));
-  const sizes = await Promise.all(
-    scripts.map(async (url) => gzipSync(await (await fetch(url)).text()).length),
-  );
-  const total = sizes.reduce((sum, size) => sum + size);
-  t.diagnostic(`${total} bytes in ${scripts.length} scripts`);
+  const total = await gzippedScriptBytes(page);
   assert.ok(total <= 600_000, `${total} bytes`);
 });

@@ -5,3 +5,4 @@ export * from './signIn.js';
 export * from './files.js';
 export * from './bookings.js';
 export * from './alerts.js';
+export * from './scripts.js';

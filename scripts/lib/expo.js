@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 
@@ -58,9 +58,19 @@ export async function buildWeb() {
   });
 }
 
-/** Bundles for both phones, which catches imports that only the web accepts. */
-export function exportPhones() {
+/**
+ * Bundles for phones, which catches imports that only the web accepts. Resolves to each platform's
+ * `{bundle, bytes, assets}`, where an asset is `{path, ext}`.
+ */
+export function exportPhones(platforms = ['ios', 'android']) {
   // The Hermes compiler ships no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  return oneAtATime(() => exportTo(['--platform', 'ios', '--platform', 'android', ...bytecode]));
+  return oneAtATime(async () => {
+    await exportTo([...platforms.flatMap((name) => ['--platform', name]), ...bytecode]);
+    const { fileMetadata } = JSON.parse(await readFile(join(SCRATCH, 'metadata.json'), 'utf8'));
+    for (const made of Object.values(fileMetadata)) {
+      made.bytes = (await stat(join(SCRATCH, made.bundle))).size;
+    }
+    return fileMetadata;
+  });
 }
