@@ -17,8 +17,6 @@ async function nodeTests(folder, concurrency, filters) {
     .sort();
   if (!files.length) throw new StartupError(`No test file in ${folder} matches.`);
   const flags = [`--test-concurrency=${concurrency}`, '--test-timeout=420000'];
-  // Browser tests read the app's catalogues, whose package declares no module type.
-  flags.push('--disable-warning=MODULE_TYPELESS_PACKAGE_JSON');
   await runNode(['--test', '--test-reporter=spec', ...flags, ...files]);
 }
 
