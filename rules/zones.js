@@ -4,19 +4,19 @@ import { tzOffset } from '@date-fns/tz';
 import { DAY, MINUTE } from './durations.js';
 import { dateOfUtc, shiftDate } from './localDates.js';
 
-const REMEMBERED_DAYS = 50_000;
+const REMEMBERED_DAYS_PER_ZONE = 2000;
 const midnightOffsets = new Map();
 
 const askOffset = (zone, instant) => tzOffset(zone, new Date(instant)) * MINUTE;
 
 // Intl is slow, and every verdict asks about the same few days.
 function offsetAtUtcMidnight(zone, dayNumber) {
-  const key = zone + dayNumber;
-  if (!midnightOffsets.has(key)) {
-    if (midnightOffsets.size >= REMEMBERED_DAYS) midnightOffsets.clear();
-    midnightOffsets.set(key, askOffset(zone, dayNumber * DAY));
+  const days = midnightOffsets.get(zone) ?? midnightOffsets.set(zone, new Map()).get(zone);
+  if (!days.has(dayNumber)) {
+    if (days.size >= REMEMBERED_DAYS_PER_ZONE) days.clear();
+    days.set(dayNumber, askOffset(zone, dayNumber * DAY));
   }
-  return midnightOffsets.get(key);
+  return days.get(dayNumber);
 }
 
 function offsetAt(zone, instant) {

@@ -48,11 +48,7 @@ export const pingDatabase = () => connection.db.command({ ping: 1 });
 
 export const isDuplicateKey = (error) => error.code === 11000;
 
-// ShutdownInProgress, InterruptedAtShutdown, InterruptedDueToReplStateChange.
-const GOING_DOWN = [91, 11600, 11602];
-
 export const isDatabaseOutage = (error) =>
-  GOING_DOWN.includes(error.code) ||
   error instanceof MongoNetworkError ||
   error instanceof MongoServerSelectionError ||
   OUTAGE_CODES.includes(error.code) ||

@@ -39,7 +39,7 @@ export const findOutlines = (filter, options) =>
     .toArray();
 
 /** Outlines of a provider's bookings in `statuses` that overlap any of `windows`. */
-export async function findOverlapping(providerId, windows, statuses, session, exceptIds) {
+export async function findOverlapping(providerId, windows, statuses, { session, exceptIds } = {}) {
   // Comparing Dates is many times slower than comparing numbers.
   const spans = joinIntervals(windows.map(asNumbers));
   const utcDays = [...new Set(spans.flatMap(utcDaysOf))];

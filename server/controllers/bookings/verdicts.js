@@ -50,10 +50,10 @@ export async function addVerdicts(actor, bookings, now) {
     end: +end + TRAVEL_MARGIN,
   }));
   // Another phone may accept one of these between the two reads: it must not block itself.
-  const ids = requests.map(({ id }) => id);
+  const exceptIds = requests.map(({ id }) => id);
   const [provider, others] = await Promise.all([
     readProvider(actor.id, DECIDING_FIELDS),
-    findOverlapping(actor.id, windows, ['requested', ...HOLDING_STATUSES], undefined, ids),
+    findOverlapping(actor.id, windows, ['requested', ...HOLDING_STATUSES], { exceptIds }),
   ]);
   const nearby = [
     ...requests.map((request) =>

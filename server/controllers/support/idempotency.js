@@ -25,23 +25,25 @@ export function runOnce(actor, { key, request, run, reread }) {
   }
 
   actor.riders.push((unit, reply) => {
-    unit.remove(Receipt, { _id, purgeAt: { $lte: unit.now } });
-    unit.insert(Receipt, {
-      _id,
+    const receipt = {
       accountId: actor.id,
       fingerprint,
       ...(reread ? { recordId: reply.id } : { reply }),
       purgeAt: new Date(+unit.now + DAY),
-    });
+    };
+    // An outdated receipt is replaced. A live one makes this a duplicate, which undoes the call.
+    const outdated = { _id, purgeAt: { $lte: unit.now } };
+    unit.update(Receipt, outdated, { $set: receipt }, { upsert: true });
   });
 
   return queues.acquire(_id, async () => {
-    const earlier = await findReceipt();
+    // A call that makes one record is one transaction, so its receipt alone can stop a repeat.
+    const earlier = !reread && (await findReceipt());
     if (earlier) return repeat(earlier);
     try {
       return await run();
     } catch (error) {
-      // The same call may have won on another process.
+      // The same call may have won before, or just now on another process.
       const winner = await findReceipt();
       if (winner) return repeat(winner);
       throw error;
