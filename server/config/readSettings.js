@@ -41,6 +41,7 @@ const variables = z.object({
     .optional(),
   JWT_SECRET: z.string().optional(),
   BANK_KEY: z.string().optional(),
+  OLD_BANK_KEY: z.string().optional(),
   SMS_GATEWAY_URL: webAddress.optional(),
   SMTP_URL: z
     .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' })
@@ -119,6 +120,7 @@ export function readSettings(env) {
     mongoUrl: data.MONGO_URL,
     jwtSecret: secretSetting('JWT_SECRET', given, dataDir),
     bankKey: secretSetting('BANK_KEY', given, dataDir),
+    oldBankKey: data.OLD_BANK_KEY,
     smsGatewayUrl: data.SMS_GATEWAY_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? 'childcare@localhost',

@@ -151,6 +151,31 @@ test('an IBAN copied from another provider’s record does not open', async () =
   await refused(staff.get(`/operator/settlements/${id}`), 409, 'iban_unreadable');
 });
 
+test('a new BANK_KEY takes over the IBANs of accounts and of settlements', async () => {
+  const [settled, saving] = await Promise.all([1, 2].map(() => fundedProvider(server, 5000)));
+  const before = await ok(askSettlement(settled, 5000));
+  const read = ({ id }, via) => staff.via(via).get(`/operator/settlements/${id}`);
+  // On a copy, since the other tests' servers keep the old key.
+  const copy = server.db.client.db('rotated');
+  for (const collection of await server.db.collections()) {
+    const $out = { db: copy.databaseName, coll: collection.collectionName };
+    await collection.aggregate([{ $out }]).toArray();
+  }
+  const rotated = await server.sibling({
+    MONGO_URL: server.mongoUrl.replace('/childcare?', '/rotated?'),
+    BANK_KEY: 'another key',
+    OLD_BANK_KEY: server.settings.BANK_KEY,
+  });
+  assert.equal((await ok(read(before, rotated))).bankAccount.iban, TEST_IBAN);
+  await eventually(() => /IBANs moved from OLD_BANK_KEY: [1-9]/.test(rotated.logs.join()));
+
+  await rotated.restart({ OLD_BANK_KEY: '' });
+  const later = await ok(askSettlement({ ...saving, ...saving.via(rotated) }, 5000));
+  for (const settlement of [before, later]) {
+    assert.equal((await ok(read(settlement, rotated))).bankAccount.iban, TEST_IBAN);
+  }
+});
+
 test('a new bank account is announced, and a dead gateway does not fail the call', async (t) => {
   const provider = await draftProvider(server);
   await linkBankAccount(provider);

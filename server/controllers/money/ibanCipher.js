@@ -5,7 +5,9 @@ import { Refusal } from '../../utils/Refusal.js';
 
 const CIPHER = 'aes-256-gcm';
 const TAG = { authTagLength: 16 };
-const key = Buffer.from(hkdfSync('sha256', settings.bankKey, '', 'iban', 32));
+const [key, oldKey] = [settings.bankKey, settings.oldBankKey].map(
+  (secret) => secret && Buffer.from(hkdfSync('sha256', secret, '', 'iban', 32)),
+);
 
 /** Bound to its provider, so a sealed IBAN copied into another's record does not open. */
 export function sealIban(iban, providerId) {
@@ -15,13 +17,22 @@ export function sealIban(iban, providerId) {
   return [nonce, sealed, cipher.getAuthTag()].map((part) => part.toString('base64url')).join('.');
 }
 
-export function unsealIban(text, providerId) {
+/** The IBAN, or null if this key does not open it. */
+function openWith(someKey, text, providerId) {
   const [nonce, sealed, tag] = text.split('.').map((part) => Buffer.from(part, 'base64url'));
   try {
-    const decipher = createDecipheriv(CIPHER, key, nonce, TAG);
+    const decipher = createDecipheriv(CIPHER, someKey, nonce, TAG);
     decipher.setAAD(Buffer.from(providerId)).setAuthTag(tag);
     return Buffer.concat([decipher.update(sealed), decipher.final()]).toString();
   } catch {
-    throw new Refusal(409, 'iban_unreadable');
+    return null;
   }
+}
+
+export const openWithOldKey = (text, providerId) => oldKey && openWith(oldKey, text, providerId);
+
+export function unsealIban(text, providerId) {
+  const iban = openWith(key, text, providerId) ?? openWithOldKey(text, providerId);
+  if (!iban) throw new Refusal(409, 'iban_unreadable');
+  return iban;
 }
