@@ -21,11 +21,13 @@ export const MAX_COUNT = {
   capacity: 50,
   childrenPerParent: 30,
   childrenPerBooking: 10,
+  waitingPerParent: 1000,
   bookingsAtOnce: 100,
   storyAudience: 1000,
   bankAccounts: 100,
   page: 100,
   socketsPerAccount: 50,
+  uploadsAtOnce: 50,
 };
 
 /** In units of 1024 bytes. A body holds the longest availability, indented, with its ids. */

@@ -3,18 +3,20 @@ import express from 'express';
 import { wordIssues } from '#rules/inputs/wording';
 import { MAX_KILOBYTES } from '#rules/limits';
 import { InvalidInput, Refusal } from '../utils/Refusal.js';
+import { readBody } from './bodies.js';
 
 const MAX_FIELD_MESSAGES = 50;
 
 // Whatever its Content-Type, a body that is not JSON is refused rather than ignored.
 const parseJson = express.json({ type: () => true, limit: MAX_KILOBYTES.body * 1024 });
 
-export function readJsonBody(req, res, next) {
-  parseJson(req, res, (error) => {
-    if (!error) return next();
-    if (error.status !== 413) return next(new Refusal(400, 'not_json'));
-    next(new Refusal(413, 'too_large', { values: { limit: MAX_KILOBYTES.body } }));
+const tooLarge = () => new Refusal(413, 'too_large', { values: { limit: MAX_KILOBYTES.body } });
+
+export async function readJsonBody(req, res, next) {
+  await readBody(req, res, parseJson, tooLarge).catch((error) => {
+    throw error.status === 413 ? tooLarge() : new Refusal(400, 'not_json');
   });
+  next();
 }
 
 /** The input as its schema reads it, or a 422 with a message for each faulty field. */

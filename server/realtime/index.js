@@ -12,6 +12,7 @@ import { rememberLanguage } from '../controllers/notifications/settings.js';
 import { followEvents } from '../database/eventFeed.js';
 import { LANGUAGES, translatorFor } from '../i18n/index.js';
 import { describeFailure } from '../middleware/errors.js';
+import { spendHandshake } from '../middleware/rateLimits.js';
 import { log } from '../utils/log.js';
 import { Refusal } from '../utils/Refusal.js';
 import { serveChat } from './chat.js';
@@ -21,13 +22,14 @@ const CHECK_TOKENS_EVERY = 1000;
 // Events that are worded or shaped for each reader; any other goes out as it was emitted.
 const PRESENTERS = { 'notification:new': presentNotification };
 
-function admitSocket(socket, next) {
+async function admitSocket(socket, next) {
   const { auth, headers } = socket.handshake;
   const asked = auth.language ?? headers['accept-language']?.slice(0, 2);
   const language = LANGUAGES.includes(asked) ? asked : 'en';
   const t = translatorFor(language);
   try {
     socket.data.actor = { ...identify(auth.token), language, t };
+    await spendHandshake(socket.data.actor);
     if (socket.nsp.adapter.rooms.get(socket.data.actor.id)?.size >= MAX_COUNT.socketsPerAccount) {
       throw new Refusal(429, 'too_many_connections');
     }

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { codeCheckInput, codeRequestInput, refreshInput } from '#rules/inputs/auth';
 import { checkCode, sendCode } from '../controllers/auth/codes.js';
 import { closeSignIn, renewSignIn } from '../controllers/auth/signIns.js';
-import { limitCodes, limitTries } from '../middleware/rateLimits.js';
+import { limitCodes, limitRenewals, limitTries } from '../middleware/rateLimits.js';
 import { count, flag, id, named, text } from './replies/common.js';
 
 const tokensReply = named('Tokens', { accessToken: text, refreshToken: text, accountId: id });
@@ -34,15 +34,18 @@ export const authRoutes = [
   {
     on: 'POST /auth/refresh',
     summary: 'Trade a refresh token for a new pair',
+    before: limitRenewals,
     body: refreshInput,
     reply: tokensReply,
-    refuses: { 401: ['unauthenticated'] },
+    refuses: { 401: ['unauthenticated'], 429: ['too_fast'] },
     run: renewSignIn,
   },
   {
     on: 'POST /auth/logout',
     summary: 'End this device’s sign-in',
+    before: limitRenewals,
     body: refreshInput,
+    refuses: { 429: ['too_fast'] },
     run: closeSignIn,
   },
 ];

@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import { ROLES } from '#rules/inputs/auth';
 import { openByLink, openMedia, signLink, storeUpload } from '../controllers/media/files.js';
+import { limitLinkReads } from '../middleware/rateLimits.js';
 import { receiveUpload } from '../middleware/uploads.js';
 import { Refusal } from '../utils/Refusal.js';
 import { forRoles } from './mountRoutes.js';
@@ -71,10 +72,11 @@ export const mediaRoutes = [
   {
     on: 'GET /media/:id/signed',
     summary: 'Read a file by its signed link',
+    before: limitLinkReads,
     query: z.object({ token: z.string().optional() }),
     produces: '*/*',
     ranges: true,
-    refuses: { 401: ['link_expired'], 404: ['not_found'], 416: ['bad_range'] },
+    refuses: { 401: ['link_expired'], 404: ['not_found'], 416: ['bad_range'], 429: ['too_fast'] },
     run: openByLink,
     send: sendFile,
   },

@@ -15,6 +15,7 @@ import { statementAsPage } from '../controllers/money/statementPage.js';
 import { listTransactions, readTransaction } from '../controllers/money/transactions.js';
 import { listReleases, readWallet } from '../controllers/money/wallet.js';
 import { pageQuery } from '../controllers/support/paging.js';
+import { limitBankAccounts } from '../middleware/rateLimits.js';
 import { forRoles } from './mountRoutes.js';
 import { moment, pageOf } from './replies/common.js';
 import * as replies from './replies/money.js';
@@ -96,6 +97,7 @@ export const moneyRoutes = forRoles(
     {
       on: 'POST /bank-accounts',
       summary: 'Add a bank account, and tell the account’s phone or e-mail',
+      before: limitBankAccounts,
       body: bankAccountInput,
       reply: replies.bankAccountReply,
       status: 201,
