@@ -28,6 +28,10 @@ export default {
     },
     notices: {
       profile_approved: { title: 'Profile approved', body: 'Parents can now send you requests.' },
+      profile_pending: {
+        title: 'Your centre is under review',
+        body: 'Until it is approved you get no new requests and cannot accept any. Accepted bookings go ahead.',
+      },
       profile_draft: { title: 'Your profile needs changes', body: '{{note}}' },
       profile_suspended: {
         title: 'Profile suspended',
@@ -69,6 +73,10 @@ export default {
     },
     notices: {
       profile_approved: { title: 'تم اعتماد ملفك', body: 'يمكن للأهالي الآن إرسال طلباتهم إليك.' },
+      profile_pending: {
+        title: 'مركزك قيد المراجعة',
+        body: 'لن تصلك طلبات جديدة ولا يمكنك قبول أي طلب حتى يُعتمد. تبقى الحجوزات المقبولة كما هي.',
+      },
       profile_draft: { title: 'ملفك يحتاج إلى تعديل', body: '{{note}}' },
       profile_suspended: { title: 'تم إيقاف ملفك', body: 'لن تصلك طلبات جديدة حاليًا. {{note}}' },
       qualification_verified: { title: 'تم توثيق الشهادة', body: 'تم توثيق «{{title}}».' },

@@ -11,6 +11,8 @@ export default {
       too_fast: 'Too many requests. Wait a moment and try again',
       key_reused: 'This Idempotency-Key was already used for a different request',
       too_many_records: 'The limit of {{limit}} has been reached',
+      too_many_records_waiting:
+        'You have {{limit}} requests waiting. Send more once some are answered',
       unavailable: 'The service cannot be reached right now. Try again in a moment',
       internal: 'Something went wrong on our side. Try again',
     },
@@ -27,6 +29,8 @@ export default {
       too_fast: 'طلبات كثيرة. انتظر قليلًا ثم أعد المحاولة',
       key_reused: 'استُخدم مفتاح Idempotency-Key هذا مع طلب مختلف',
       too_many_records: 'بلغت الحد الأقصى وهو {{limit}}',
+      too_many_records_waiting:
+        'بلغت طلباتك المنتظرة الحد الأقصى وهو {{limit}}. أرسل المزيد بعد الرد على بعضها',
       unavailable: 'الخدمة غير متاحة الآن. أعد المحاولة بعد قليل',
       internal: 'حدث خطأ من جهتنا. أعد المحاولة',
     },

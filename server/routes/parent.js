@@ -91,7 +91,7 @@ export const parentRoutes = forRoles(
       body: bookingRequestInput,
       reply: bookingReply,
       status: 201,
-      refuses: { 409: ['profile_needed'], 422: REQUESTING },
+      refuses: { 409: ['profile_needed', 'too_many_records'], 422: REQUESTING },
       run: requests.placeRequest,
       reread: rereadBooking,
     },

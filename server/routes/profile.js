@@ -47,7 +47,8 @@ export const profileRoutes = forRoles(
     },
     {
       on: 'PATCH /profile',
-      summary: 'Change the profile or the base rate, or pause new requests',
+      summary:
+        'Change the profile or the base rate, or pause new requests. Becoming a centre needs a new review',
       body: profileChangesInput,
       reply: providerReply,
       refuses: { 409: ['currency_locked'], 422: ATTACHING },

@@ -49,6 +49,8 @@ test('deletion waits for open work, then leaves nothing of the person and sound 
   const rejection = { status: 'rejected', note: `Not ${name}’s account` };
   await ok(staff.patch(`/operator/settlements/${settlement.id}`, rejection));
 
+  const keyed = { headers: { 'Idempotency-Key': 'test' } };
+  assert.equal((await ok(provider.post('/notifications/test', {}, keyed))).textedTo, target);
   const request = await requestBooking(parent, provider);
   assert.deepEqual(await ok(provider.get('/profile/deletion')), {
     blockedBy: null,
@@ -99,4 +101,14 @@ test('an account that never finished onboarding can be deleted too', async () =>
   const account = await signIn(server);
   await ok(account.delete('/profile'));
   assert.deepEqual(await collectionsHolding(server, [account.target]), []);
+});
+
+test('a profile that is created while its account is deleted does not outlive it', async () => {
+  const about = { type: 'nanny', displayName: 'Qamar', city: 'Abha', bio: '', languages: [] };
+  const profile = { ...about, timeZone: 'Asia/Riyadh', currency: 'SAR' };
+  for (let round = 0; round < 5; round += 1) {
+    const account = await signIn(server);
+    await Promise.all([account.post('/profile', profile), ok(account.delete('/profile'))]);
+  }
+  assert.deepEqual(await collectionsHolding(server, ['Qamar']), []);
 });

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { after, describe, test } from 'node:test';
 
 import { MAX_COUNT, MAX_KILOBYTES, MAX_LENGTH } from '#rules/limits';
 import { shiftDate } from '#rules/localDates';
 import {
   approvedProvider,
+  bookingBody,
   draftProvider,
   eventually,
   launchServer,
@@ -14,6 +15,8 @@ import {
   refused,
   requestBooking,
   SECOND,
+  signIn,
+  TEST_IBAN,
 } from './support/index.js';
 
 const server = await launchServer({ nodeArgs: ['--max-old-space-size=128'] });
@@ -107,9 +110,72 @@ test('a refused resend says how long to wait', async () => {
   await server.clock.set(server.clock.now());
 });
 
-test('an address gets ten tries for each code that it may ask for', async () => {
-  const strict = await server.sibling({ CODES_PER_IP_PER_HOUR: '1' });
-  const guess = () => strict.post('/auth/otp/verify', { target: newPhone(), code: '123456' });
-  await Promise.all(times(10, () => refused(guess(), 422, 'code_expired')));
-  await refused(guess(), 429, 'too_fast');
+test('a parent has at most 1,000 requests waiting, across providers and parallel calls', async () => {
+  const [family, other] = await Promise.all([parentWithChildren(server), approvedProvider(server)]);
+  const { id } = await requestBooking(family, provider);
+  const bookings = server.db.collection('bookings');
+  const original = await bookings.findOne({ _id: id });
+  const copy = (index) => ({ ...original, _id: `copy-${index}` });
+  await bookings.insertMany(times(MAX_COUNT.waitingPerParent - 3, copy));
+
+  const ask = (index) =>
+    family.post('/parent/bookings', bookingBody(family, index % 2 ? provider : other));
+  assert.equal(successes(await Promise.all(times(6, ask))), 2);
+  assert.match((await refused(ask(0), 409, 'too_many_records')).message, /1000 requests waiting/);
+  await ok(provider.post(`/bookings/${id}/accept`));
+  await ok(ask(0));
+});
+
+describe('on a server with low rates', async () => {
+  const rates = { CODES_PER_IP_PER_HOUR: '1', REQUESTS_PER_MINUTE: '2', TRUST_PROXY: '1' };
+  const strict = await server.sibling(rates);
+
+  async function assertAllows(count, call) {
+    for (let turn = 0; turn < count; turn += 1) await ok(call());
+    await refused(call(), 429, 'too_fast');
+  }
+
+  test('an address gets ten tries for each code that it may ask for', async () => {
+    const guess = () => strict.post('/auth/otp/verify', { target: newPhone(), code: '123456' });
+    await Promise.all(times(10, () => refused(guess(), 422, 'code_expired')));
+    await refused(guess(), 429, 'too_fast');
+  });
+
+  test('an IPv6 network counts as one address, and so do both forms of an IPv4 one', async () => {
+    const statuses = [];
+    for (const pair of [
+      ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2'],
+      ['2001:db8:0:2::1', '2001:DB8::2:0:0:0:1'],
+      ['192.0.2.1', '::ffff:192.0.2.1'],
+      ['::ffff:192.0.2.2', '192.0.2.2'],
+    ]) {
+      for (const address of pair) {
+        const headers = { 'X-Forwarded-For': address };
+        const reply = await strict.post('/auth/otp/request', { phone: newPhone() }, { headers });
+        statuses.push(reply.status);
+      }
+    }
+    assert.deepEqual(statuses, times(4, () => [200, 429]).flat());
+  });
+
+  test('refreshing and signing out are limited for each device', async () => {
+    const { refreshToken } = await signIn(server, 'provider', provider.target);
+    await assertAllows(2, () => strict.post('/auth/refresh', { refreshToken }));
+    await refused(strict.post('/auth/logout', { refreshToken }), 429, 'too_fast');
+    await ok(strict.post('/auth/refresh', { refreshToken: provider.refreshToken }));
+  });
+
+  test('handshakes, links and new bank accounts are limited for each account', async () => {
+    const links = [];
+    for (const account of [provider, parent]) {
+      await Promise.all(times(2, () => account.via(strict).connect()));
+      await assert.rejects(account.via(strict).connect(), ({ data }) => data.code === 'too_fast');
+      for (let turn = 0; turn < 2; turn += 1) {
+        links[turn] = await ok(account.post(`${provider.profile.photoUrl}/link`));
+      }
+      await assertAllows(2, () => strict.get(links.reverse()[0].url));
+    }
+    const account = { holderName: 'Test Nanny', bankName: 'Example Bank', iban: TEST_IBAN };
+    await assertAllows(1, () => provider.via(strict).post('/bank-accounts', account));
+  });
 });

@@ -11,6 +11,7 @@ import {
   parentWithChildren,
   pendingProvider,
   refused,
+  requestBooking,
 } from './support/index.js';
 
 const server = await launchServer();
@@ -136,4 +137,42 @@ test('prices keep their figures when the currency changes', async () => {
   ];
   assert.deepEqual(await pricesIn('KWD'), [40000, 12500]);
   assert.deepEqual(await pricesIn('JPY'), [40, 13]);
+});
+
+test('an approved individual who becomes a centre is reviewed again, and told so', async () => {
+  const provider = await approvedProvider(server);
+  const request = await requestBooking(await parentWithChildren(server), provider);
+  const statusAs = async (type) => (await ok(provider.patch('/profile', { type }))).status;
+  const setStatus = (status) => ok(staff.patch(`/operator/providers/${provider.id}`, { status }));
+  assert.equal(await statusAs('babysitter'), 'approved');
+  assert.equal(await statusAs('centre'), 'pending');
+  await refused(provider.post(`/bookings/${request.id}/accept`), 409, 'not_approved');
+  const [{ title, causedHere }] = await allItems(provider, '/notifications');
+  assert.deepEqual([title, causedHere], ['Your centre is under review', false]);
+
+  await setStatus('approved');
+  assert.deepEqual([await statusAs('centre'), await statusAs('nanny')], ['approved', 'approved']);
+  await setStatus('suspended');
+  assert.equal(await statusAs('centre'), 'suspended');
+});
+
+test('a rename that races with requests reaches each booking and conversation', async () => {
+  const providers = await Promise.all([1, 2, 3].map(() => approvedProvider(server)));
+  const parent = await parentWithChildren(server);
+  const renames = [
+    (name) => parent.put('/parent/profile', { displayName: name }),
+    (name) => parent.patch(`/parent/children/${parent.children[0].id}`, { name }),
+  ];
+  for (const name of ['Amal', 'Badr', 'Dima']) {
+    for (const rename of renames) {
+      await Promise.all([...providers.map((one) => requestBooking(parent, one)), ok(rename(name))]);
+    }
+    const bookings = await allItems(parent, '/parent/bookings');
+    const records = [...bookings, ...(await allItems(parent, '/conversations'))];
+    const names = [
+      ...records.map((record) => record.parent.displayName),
+      ...bookings.map(({ children }) => children[0].name),
+    ];
+    assert.deepEqual([...new Set(names)], [name]);
+  }
 });

@@ -29,3 +29,8 @@ export const fieldRefusal = (field, code, values) =>
 /** A 429 that says when to come back. */
 export const tooSoon = (code, waitMs) =>
   new Refusal(429, code, { details: { retryAfterSeconds: Math.max(1, Math.ceil(waitMs / 1000)) } });
+
+/** Refuses a change that would leave `count` records where only `limit` fit. */
+export function requireRoom(count, limit, context) {
+  if (count > limit) throw new Refusal(409, 'too_many_records', { values: { limit, context } });
+}

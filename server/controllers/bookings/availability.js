@@ -2,7 +2,7 @@ import { findMisfits } from '#rules/acceptance';
 import { exceptionsOpening } from '#rules/availability';
 import { MAX_COUNT } from '#rules/limits';
 import { localDateOf } from '#rules/zones';
-import { fieldRefusal, Refusal } from '../../utils/Refusal.js';
+import { fieldRefusal, Refusal, requireRoom } from '../../utils/Refusal.js';
 import { changeProvider } from '../profile/profile.js';
 import { asProvider, readProvider } from '../support/transactions.js';
 import { byStart, findHeldFrom, findOwnBooking } from './queries.js';
@@ -69,8 +69,6 @@ export const openHoursFor = (actor, { id }) =>
       ({ date }) => !opened.some((day) => day.date === date),
     );
     const exceptions = [...kept, ...opened];
-    if (exceptions.length > MAX_COUNT.exceptions) {
-      throw new Refusal(409, 'too_many_records', { values: { limit: MAX_COUNT.exceptions } });
-    }
+    requireRoom(exceptions.length, MAX_COUNT.exceptions);
     return store(unit, provider, { rules: availability.rules, exceptions, capacity });
   });

@@ -2,11 +2,11 @@ import { HOLDING_STATUSES } from '#rules/bookingStates';
 import { HOUR } from '#rules/durations';
 import { MAX_COUNT } from '#rules/limits';
 import { dateOfUtc } from '#rules/localDates';
-import { Account } from '../../models/Account.js';
 import { Booking } from '../../models/Booking.js';
 import { Child } from '../../models/Child.js';
 import { readPhone } from '../../utils/contacts.js';
-import { fieldRefusal, found, InvalidInput, Refusal } from '../../utils/Refusal.js';
+import { fieldRefusal, found, InvalidInput, requireRoom } from '../../utils/Refusal.js';
+import { lockAccount } from '../auth/accountLock.js';
 import { presentPage, readPage, withId } from '../support/paging.js';
 import { transact } from '../support/transactions.js';
 
@@ -38,18 +38,16 @@ export const readChild = async (actor, { id }) => withId(await findOwn(actor, id
 export const addChild = (actor, input) =>
   transact(actor, async (unit) => {
     const fields = { parentId: actor.id, ...NO_NOTES, ...checkChild(actor, input) };
-    // Parallel additions conflict on the account, so each counts the others.
-    unit.update(Account, { _id: actor.id }, { $inc: { lockCount: 1 } });
-    const limit = MAX_COUNT.childrenPerParent;
-    if ((await Child.countDocuments({ parentId: actor.id }).session(unit.session)) >= limit) {
-      throw new Refusal(409, 'too_many_records', { values: { limit } });
-    }
+    await lockAccount(unit);
+    const count = await Child.countDocuments({ parentId: actor.id }).session(unit.session);
+    requireRoom(count + 1, MAX_COUNT.childrenPerParent);
     return withId(unit.insert(Child, { ...fields, createdAt: unit.now }));
   });
 
 export const editChild = (actor, { id, ...input }) =>
   transact(actor, async (unit) => {
     const changes = checkChild(actor, input);
+    await lockAccount(unit);
     const child = { ...(await findOwn(actor, id, unit.session)), ...changes };
     unit.update(Child, { _id: id }, { $set: changes });
 

@@ -2,6 +2,7 @@ import { Booking } from '../../models/Booking.js';
 import { Conversation } from '../../models/Conversation.js';
 import { Parent } from '../../models/Parent.js';
 import { found, Refusal } from '../../utils/Refusal.js';
+import { lockAccount } from '../auth/accountLock.js';
 import { replacePhoto } from '../media/attachments.js';
 import { emptyInbox } from '../notifications/notify.js';
 import { transact } from '../support/transactions.js';
@@ -24,6 +25,7 @@ export const readParentProfile = async (actor) =>
 
 export const saveParentProfile = (actor, { displayName, photoUrl }) =>
   transact(actor, async (unit) => {
+    await lockAccount(unit);
     const before = await Parent.findById(actor.id).session(unit.session).lean();
     await replacePhoto(unit, before?.photoUrl, photoUrl);
     const shown = {

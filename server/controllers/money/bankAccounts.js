@@ -2,7 +2,7 @@ import { maskIban } from '#rules/iban';
 import { MAX_COUNT } from '#rules/limits';
 import { BankAccount } from '../../models/BankAccount.js';
 import { Settlement } from '../../models/Settlement.js';
-import { found, Refusal } from '../../utils/Refusal.js';
+import { found, requireRoom } from '../../utils/Refusal.js';
 import { presentPage, readPage } from '../support/paging.js';
 import { asProvider } from '../support/transactions.js';
 import { queueText } from '../texts/queueText.js';
@@ -35,10 +35,8 @@ export const readBankAccount = async (actor, { id }) =>
 export const addBankAccount = (actor, { holderName, bankName, iban }) =>
   asProvider(actor, async (unit) => {
     const own = { providerId: actor.id };
-    const limit = MAX_COUNT.bankAccounts;
-    if ((await BankAccount.countDocuments(own).session(unit.session)) >= limit) {
-      throw new Refusal(409, 'too_many_records', { values: { limit } });
-    }
+    const count = await BankAccount.countDocuments(own).session(unit.session);
+    requireRoom(count + 1, MAX_COUNT.bankAccounts);
     const account = unit.insert(BankAccount, {
       ...own,
       holderName,
@@ -49,7 +47,7 @@ export const addBankAccount = (actor, { holderName, bankName, iban }) =>
     });
     // The notice warns of a stolen sign-in, so it holds no words that the caller typed.
     const params = { ending: iban.slice(-4) };
-    await queueText(unit, actor.id, { textKey: 'bank_account_added', params });
+    queueText(unit, actor.id, { textKey: 'bank_account_added', params });
     return presentBankAccount(account);
   });
 

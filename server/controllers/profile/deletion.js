@@ -2,6 +2,7 @@ import { HOLDING_STATUSES, statusAt } from '#rules/bookingStates';
 import { Account } from '../../models/Account.js';
 import { Booking } from '../../models/Booking.js';
 import { Provider } from '../../models/Provider.js';
+import { Receipt, WITH_REPLY } from '../../models/Receipt.js';
 import { log } from '../../utils/log.js';
 import { Refusal } from '../../utils/Refusal.js';
 import { rememberRevoked, revokeDevices } from '../auth/revocations.js';
@@ -53,14 +54,18 @@ async function closeAccount(unit, provider) {
     await eraseProvider(unit, accountId);
   }
   removeFilesOf(unit, accountId);
+  unit.remove(Receipt, { accountId, ...WITH_REPLY });
   unit.remove(Account, { _id: accountId });
   return revokeDevices(unit, { accountId });
 }
 
+/** Someone who gave up during onboarding has an account, and no profile to lock. */
+const closeUnlessOnboarded = async (unit) =>
+  (await Provider.exists({ _id: unit.actor.id }).session(unit.session)) ? null : closeAccount(unit);
+
 export async function deleteAccount(actor) {
-  // Someone who gave up during onboarding has an account and no profile.
-  const run = (await Provider.exists({ _id: actor.id })) ? asProvider : transact;
-  rememberRevoked(await run(actor, closeAccount));
+  const deviceIds = await transact(actor, closeUnlessOnboarded);
+  rememberRevoked(deviceIds ?? (await asProvider(actor, closeAccount)));
   try {
     while (await purgeMedia());
   } catch (error) {

@@ -5,9 +5,10 @@ import { Account } from '../../models/Account.js';
 import { Provider } from '../../models/Provider.js';
 import { Qualification } from '../../models/Qualification.js';
 import { Refusal } from '../../utils/Refusal.js';
+import { lockAccount } from '../auth/accountLock.js';
 import { replacePhoto } from '../media/attachments.js';
 import { rebuildTotals } from '../money/totals.js';
-import { emptyInbox } from '../notifications/notify.js';
+import { emptyInbox, notify } from '../notifications/notify.js';
 import { asProvider, readProvider, transact } from '../support/transactions.js';
 
 export function ratingOf({ stars }) {
@@ -53,6 +54,7 @@ export function changeProvider(unit, provider, changes) {
 
 export const createProfile = (actor, input) =>
   transact(actor, async (unit) => {
+    await lockAccount(unit);
     if (await Provider.exists({ _id: actor.id }).session(unit.session)) {
       throw new Refusal(409, 'profile_exists');
     }
@@ -90,6 +92,13 @@ export async function readProfile(actor) {
 
 export const rereadProfile = async (actor) => presentProvider(await readProvider(actor.id));
 
+/** An individual's approval does not cover a centre, which may take 50 bookings at once. */
+async function reviewAsCentre(unit) {
+  const notice = { kind: 'verification', refId: unit.actor.id, textKey: 'profile_pending' };
+  await notify(unit, unit.actor, notice, { insist: true });
+  return { status: 'pending', statusNote: '' };
+}
+
 export const editProfile = (actor, input) =>
   asProvider(actor, async (unit, provider) => {
     const changes = { ...input };
@@ -104,6 +113,9 @@ export const editProfile = (actor, input) =>
       await rebuildTotals(unit, { ...provider, timeZone: input.timeZone });
     }
     if (input.type && input.type !== 'centre') changes.capacity = 1;
+    if (input.type === 'centre' && provider.type !== 'centre' && provider.status === 'approved') {
+      Object.assign(changes, await reviewAsCentre(unit));
+    }
     await replacePhoto(unit, provider.photoUrl, input.photoUrl);
     return presentProvider(changeProvider(unit, provider, changes));
   });

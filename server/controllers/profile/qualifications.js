@@ -2,7 +2,7 @@ import { MAX_COUNT } from '#rules/limits';
 import { localDateOf } from '#rules/zones';
 import { Qualification } from '../../models/Qualification.js';
 import { newId } from '../../utils/ids.js';
-import { fieldRefusal, found, Refusal } from '../../utils/Refusal.js';
+import { fieldRefusal, found, requireRoom } from '../../utils/Refusal.js';
 import { attachMedia, detachMedia } from '../media/attachments.js';
 import { presentPage, readPage, withId } from '../support/paging.js';
 import { asProvider } from '../support/transactions.js';
@@ -33,11 +33,9 @@ export const readQualification = async (actor, { id }) => withId(await findOwn(a
 export const addQualification = (actor, input) =>
   asProvider(actor, async (unit, provider) => {
     checkYear(unit, provider, input.year);
-    const limit = MAX_COUNT.qualifications;
     const own = { providerId: actor.id };
-    if ((await Qualification.countDocuments(own).session(unit.session)) >= limit) {
-      throw new Refusal(409, 'too_many_records', { values: { limit } });
-    }
+    const count = await Qualification.countDocuments(own).session(unit.session);
+    requireRoom(count + 1, MAX_COUNT.qualifications);
     const _id = newId();
     return withId(
       unit.insert(Qualification, {

@@ -1,6 +1,6 @@
 import { MAX_COUNT } from '#rules/limits';
 import { newId } from '../../utils/ids.js';
-import { fieldRefusal, found, Refusal } from '../../utils/Refusal.js';
+import { fieldRefusal, found, requireRoom } from '../../utils/Refusal.js';
 import { slicePage } from '../support/paging.js';
 import { asProvider, readProvider } from '../support/transactions.js';
 import { changeProvider } from './profile.js';
@@ -22,10 +22,7 @@ export const readService = async (actor, { id }) => serviceIn(await readServices
 
 export const addService = (actor, input) =>
   asProvider(actor, (unit, provider) => {
-    const limit = MAX_COUNT.services;
-    if (provider.services.length >= limit) {
-      throw new Refusal(409, 'too_many_records', { values: { limit } });
-    }
+    requireRoom(provider.services.length + 1, MAX_COUNT.services);
     const service = { id: newId(), active: true, ...input };
     return saveServices(unit, provider, [...provider.services, service]).at(-1);
   });

@@ -1,0 +1,15 @@
+import { Account } from '../../models/Account.js';
+import { Refusal } from '../../utils/Refusal.js';
+
+/**
+ * Makes this unit conflict with every other that locks or deletes the actor's account, so that
+ * what it reads of a family cannot change under it.
+ */
+export async function lockAccount({ actor, session }) {
+  const { matchedCount } = await Account.collection.updateOne(
+    { _id: actor.id },
+    { $inc: { lockCount: 1 } },
+    { session },
+  );
+  if (matchedCount === 0) throw new Refusal(401, 'unauthenticated');
+}
