@@ -1,6 +1,12 @@
 import { BOOKING_LENGTH } from '@childcare/rules/bookingStates';
 import { DAY } from '@childcare/rules/durations';
-import { withDateHours, withoutDates } from '@childcare/rules/hours';
+import {
+  nextWeekday,
+  rangesOfWeekday,
+  withDateHours,
+  withoutDates,
+  withWeekdayHours,
+} from '@childcare/rules/hours';
 import {
   clockOfMinutes,
   datesBetween,
@@ -20,6 +26,30 @@ export function rangeAfter(rows) {
   const end = Math.min(start + 120, MINUTES_PER_DAY);
   return { start: clockOfMinutes(start), end: clockOfMinutes(end) };
 }
+
+/** The range after midnight that continues a weekday's evening, if the two fit one editor's row. */
+function morningAfter(rules, weekday) {
+  const evening = rangesOfWeekday(rules, weekday).find(({ end }) => end === '24:00');
+  const opensNextDay = (rule) => rule.weekday === nextWeekday(weekday) && rule.start === '00:00';
+  return evening && rules.find((rule) => opensNextDay(rule) && rule.end < evening.start);
+}
+
+/** A weekday's ranges as they are edited: a night that was stored as two halves is one row again. */
+export function rowsOfWeekday(rules, weekday) {
+  const morning = morningAfter(rules, weekday);
+  return rangesOfWeekday(rules, weekday).map((range) =>
+    morning && range.end === '24:00' ? { ...range, end: morning.end, overnight: true } : range,
+  );
+}
+
+/** The edit that gives each of `weekdays` these `rows`, in place of its hours and its whole night. */
+export const replacingWeekdays =
+  (weekdays, rows) =>
+  ({ rules }) => {
+    const mornings = weekdays.map((weekday) => morningAfter(rules, weekday));
+    const kept = rules.filter((rule) => !mornings.includes(rule));
+    return { rules: withWeekdayHours(kept, weekdays, rows) };
+  };
 
 /** Exceptions pile up towards their limit, so those that no booking can still touch are dropped. */
 function stillNeeded({ exceptions, today }) {

@@ -1,10 +1,10 @@
-import { nextWeekday, rangesOfWeekday, withWeekdayHours } from '@childcare/rules/hours';
+import { nextWeekday } from '@childcare/rules/hours';
 import { weekdayForm } from '@childcare/rules/inputs/hoursForms';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useInputForm } from '../../hooks/useInputForm';
-import { weekFrom } from '../../utils/hours';
+import { replacingWeekdays, rowsOfWeekday, weekFrom } from '../../utils/hours';
 import { ChoiceField } from '../common/ChoiceField';
 import { HoursSheet } from './HoursSheet';
 import { RangeRows } from './RangeRows';
@@ -13,19 +13,16 @@ export function WeekdaySheet({ hours, weekday, weekStartsOn, ...sheet }) {
   const { t } = useTranslation();
   const format = useFormat();
   const form = useInputForm(weekdayForm, {
-    rows: rangesOfWeekday(hours.rules, weekday),
+    rows: rowsOfWeekday(hours.rules, weekday),
     copyTo: [],
   });
-  const editOf =
-    ({ rows, copyTo }) =>
-    ({ rules }) => ({ rules: withWeekdayHours(rules, [weekday, ...copyTo], rows) });
 
   return (
     <HoursSheet
       title={format.weekday(weekday)}
       subtitle={t('availability.everyWeek')}
       form={form}
-      editOf={editOf}
+      editOf={({ rows, copyTo }) => replacingWeekdays([weekday, ...copyTo], rows)}
       {...sheet}
     >
       <RangeRows

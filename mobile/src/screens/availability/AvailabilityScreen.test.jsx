@@ -8,9 +8,9 @@ import AvailabilityScreen from './AvailabilityScreen';
 
 const MONDAY = { weekday: 1, start: '09:00', end: '12:00' };
 
-async function editMonday(save) {
+async function editMonday({ save, rules = [MONDAY] } = {}) {
   const hours = {
-    rules: [MONDAY],
+    rules,
     exceptions: [],
     capacity: 1,
     paused: false,
@@ -60,6 +60,24 @@ test('a night is refused until it is split over the two days', async () => {
   expect(saved()).toEqual(['1 22:00 24:00', '2 00:00 02:00']);
 });
 
+test.each([
+  ['shortened', () => pickTime('To, range 1', '01:00'), ['1 22:00 24:00', '2 00:00 01:00']],
+  ['ended at midnight', () => pickTime('To, range 1', '00:00'), ['1 22:00 24:00']],
+  ['removed', () => press('Remove range 1'), []],
+])('a stored night is %s as a whole', async (name, change, night) => {
+  const rules = [
+    { weekday: 1, start: '22:00', end: '24:00' },
+    { weekday: 2, start: '00:00', end: '02:00' },
+    { weekday: 2, start: '09:00', end: '12:00' },
+  ];
+  const { saved } = await editMonday({ rules });
+  expect(screen.getByText('Saved as 22:00–24:00, and 00:00–02:00 on Tuesday')).toBeOnTheScreen();
+  await change();
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(saved().sort()).toEqual([...night, '2 09:00 12:00']);
+});
+
 test('a day is copied to others, keeping what another phone saved meanwhile', async () => {
   const { hours, saved } = await editMonday();
   hours.rules = [MONDAY, { weekday: 6, start: '10:00', end: '11:00' }];
@@ -70,7 +88,7 @@ test('a day is copied to others, keeping what another phone saved meanwhile', as
 });
 
 test('a day has at most three ranges, and a failed save keeps them', async () => {
-  await editMonday(() => Promise.reject(NO_REPLY));
+  await editMonday({ save: () => Promise.reject(NO_REPLY) });
   await press('Add hours');
   await press('Add hours');
   expect(screen.queryByRole('button', { name: 'Add hours' })).toBeNull();
