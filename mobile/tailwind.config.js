@@ -7,18 +7,9 @@ module.exports = {
   theme: {
     colors: { ...colors, transparent: 'transparent' },
     extend: {
-      fontSize: {
-        title: ['30px', '44px'],
-        heading: ['24px', '34px'],
-        section: ['20px', '30px'],
-        lead: ['17px', '24px'],
-        body: ['15px', '22px'],
-        small: ['13px', '19px'],
-        overline: ['12px', '17px'],
-      },
       borderRadius: { box: '14px', control: '18px', card: '24px', bar: '28px' },
       spacing: { touch: '44px', control: '54px', gutter: '20px' },
-      maxWidth: { content: '640px' },
+      maxWidth: { content: '640px', narrow: '480px' },
       boxShadow: { card: `0px 6px 16px ${colors.navy}14`, banner: `0px 10px 28px ${colors.ink}55` },
       elevation: { card: 2, banner: 12 },
     },

@@ -8,7 +8,7 @@ export default {
       total_other: '{{count}} reviews',
       outOfFive: '{{rating}} out of 5',
       share: '{{rating}} out of 5: {{reviews}}',
-      booking: 'Booking {{reference}}',
+      booking: 'Open booking {{reference}}',
     },
   },
   ar: {
@@ -24,7 +24,7 @@ export default {
       total_other: '{{count}} تقييم',
       outOfFive: '{{rating}} من 5',
       share: '{{rating}} من 5: {{reviews}}',
-      booking: 'الحجز {{reference}}',
+      booking: 'عرض الحجز {{reference}}',
     },
   },
 };

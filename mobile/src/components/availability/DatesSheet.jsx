@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useEditHours } from '../../hooks/useAvailability';
 import { useInputForm } from '../../hooks/useInputForm';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useOnline } from '../../stores/connection';
 import { replacingSpan, USUAL_HOURS } from '../../utils/hours';
 import { Button } from '../common/Button';
@@ -18,6 +19,7 @@ function SpanFields({ control, today }) {
   const { t } = useTranslation();
   const first = useController({ control, name: 'first' });
   const last = useController({ control, name: 'last' });
+  const width = useLargeText() ? 'w-full' : 'min-w-40 flex-1';
 
   // One date stays one date, and a span never ends before it starts.
   function moveFirst(date) {
@@ -29,7 +31,7 @@ function SpanFields({ control, today }) {
   return (
     <View className="flex-row flex-wrap gap-2">
       <DateField
-        className="min-w-40 flex-1"
+        className={width}
         label={t('availability.firstDate')}
         min={today}
         value={first.field.value}
@@ -37,7 +39,7 @@ function SpanFields({ control, today }) {
         onChange={moveFirst}
       />
       <DateField
-        className="min-w-40 flex-1"
+        className={width}
         label={t('availability.lastDate')}
         min={first.field.value}
         value={last.field.value}

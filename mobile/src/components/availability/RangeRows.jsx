@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLargeText } from '../../hooks/useLargeText';
 import { classes } from '../../utils/classes';
 import { rangeAfter } from '../../utils/hours';
 import { Button } from '../common/Button';
@@ -14,10 +15,11 @@ import { TimeField } from '../common/TimeField';
 
 function RangeRow({ row, number, error, nextDay, onChange, onRemove }) {
   const { t } = useTranslation();
+  const large = useLargeText();
   const split = isSplitNight(row);
   const timeField = (edge) => (
     <TimeField
-      className="min-w-32 flex-1"
+      className={large ? 'w-full pb-2' : 'flex-1'}
       label={t(`availability.${edge}`)}
       name={t('availability.ofRange', { edge: t(`availability.${edge}`), number })}
       end={edge === 'end'}

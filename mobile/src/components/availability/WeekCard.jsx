@@ -17,12 +17,10 @@ function WeekdayRow({ weekday, ranges, ruled, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const name = format.weekday(weekday);
-  const hours =
-    ranges.length > 0 ? format.list(ranges.map(format.clockRange)) : t('availability.closed');
+  const hours = ranges.length > 0 ? ranges.map(format.clockRange) : [t('availability.closed')];
   return (
     <Pressable
       role="button"
-      aria-label={format.list([name, hours])}
       onPress={onPress}
       className={classes(
         'min-h-control flex-row items-center gap-2 border-line py-2 pe-2 ps-4 active:opacity-70',
@@ -30,11 +28,15 @@ function WeekdayRow({ weekday, ranges, ruled, onPress }) {
       )}
     >
       <View className="flex-1 gap-1.5">
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="strong">{name}</Text>
-          <Text color={ranges.length > 0 ? 'ink' : 'muted'} align="end" className="flex-1">
-            {hours}
-          </Text>
+          <View className="max-w-full flex-row flex-wrap gap-x-3">
+            {hours.map((text) => (
+              <Text key={text} color={ranges.length > 0 ? 'ink' : 'muted'}>
+                {text}
+              </Text>
+            ))}
+          </View>
         </View>
         <View className="h-1.5 rounded-full bg-page">
           {ranges.map(({ start, end }) => (

@@ -1,19 +1,17 @@
 import { MAX_LENGTH } from '@childcare/rules/limits';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useComposer } from '../../hooks/useComposer';
-import { useDirection } from '../../hooks/useDirection';
 import { useFilePicker } from '../../hooks/useFilePicker';
-import colors from '../../theme/colors.json';
 import { ErrorNote } from '../common/ErrorNote';
 import { IconButton } from '../common/IconButton';
+import { Input } from '../common/Input';
 import { PickerStatus } from '../media/PickerStatus';
 import { Picture } from '../media/Picture';
 
 export function Composer({ conversationId }) {
   const { t } = useTranslation();
-  const direction = useDirection();
   const { text, photo, canSend, change, send } = useComposer(conversationId);
   const picker = useFilePicker({ onPicked: (file) => change({ photo: file }) });
   const limit = MAX_LENGTH.message;
@@ -53,15 +51,13 @@ export function Composer({ conversationId }) {
           label={t('media.library')}
           onPress={picker.fromLibrary}
         />
-        <TextInput
+        <Input
           multiline
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
-          placeholderTextColor={colors.muted}
           value={text}
           onChangeText={(typed) => change({ text: typed })}
-          className="me-2 ms-1 max-h-32 min-h-touch min-w-0 flex-1 rounded-control border border-field bg-white px-3.5 py-2.5 text-[16px] leading-[22px] text-ink web:[field-sizing:content]"
-          style={{ textAlign: direction === 'rtl' ? 'right' : 'left' }}
+          className="me-2 ms-1 max-h-32 min-h-touch min-w-0 flex-1 rounded-control border border-field bg-white px-3.5 py-2.5 web:[field-sizing:content]"
         />
         <IconButton
           icon="send"

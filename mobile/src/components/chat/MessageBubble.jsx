@@ -8,6 +8,7 @@ import { useConnectionStore } from '../../stores/connection';
 import { useOutboxStore } from '../../stores/outbox';
 import { classes } from '../../utils/classes';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { Icon } from '../common/Icon';
 import { Note } from '../common/Note';
 import { Text } from '../common/Text';
@@ -97,7 +98,6 @@ export function UnsentMessage({ entry }) {
   const connected = useConnectionStore(({ live, online }) => live && online);
   const progress = useOutboxStore((state) => state.progress[entry.clientId]);
   const waiting = connected ? 'sending' : 'queued';
-  const choice = { compact: true, className: 'grow' };
   return (
     <View className="gap-1">
       <Bubble
@@ -109,20 +109,20 @@ export function UnsentMessage({ entry }) {
         <TransferBar label={t('media.uploading')} progress={progress} />
         {entry.failure && (
           <Note role="alert" tint="red" message={entry.failure}>
-            <View className="flex-row flex-wrap gap-2">
+            <ButtonRow>
               <Button
-                {...choice}
+                compact
                 variant="secondary"
                 label={t('common.retry')}
                 onPress={() => resendMessage(entry)}
               />
               <Button
-                {...choice}
+                compact
                 variant="dangerSoft"
                 label={t('common.delete')}
                 onPress={() => discardMessage(entry)}
               />
-            </View>
+            </ButtonRow>
           </Note>
         )}
       </View>

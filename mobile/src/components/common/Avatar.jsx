@@ -1,12 +1,15 @@
 import { View } from 'react-native';
 
+import { useLargeText } from '../../hooks/useLargeText';
 import { StoredImage } from '../media/StoredImage';
 import { Text } from './Text';
 
 // One letter: two Arabic initials would join up and read as a word.
 const initialOf = (name) => [...name.trim()][0]?.toUpperCase();
 
-export function Avatar({ name = '', url, size = 44 }) {
+/** Beside a name, so it gives way to large text unless it is to show `always`. */
+export function Avatar({ name = '', url, size = 44, always }) {
+  if (useLargeText() && !always) return null;
   return (
     <View
       aria-hidden

@@ -1,5 +1,6 @@
 import { Pressable } from 'react-native';
 
+import { useLargeText } from '../../hooks/useLargeText';
 import { classes } from '../../utils/classes';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -27,6 +28,7 @@ export function Button({
   onPress,
   ...props
 }) {
+  const roomForIcon = !useLargeText();
   const look = VARIANTS[variant];
   const box = disabled && variant !== 'link' ? DISABLED.box : look.box;
   const color = disabled ? DISABLED.color : look.color;
@@ -45,7 +47,11 @@ export function Button({
       )}
       {...props}
     >
-      {busy ? <Spinner color={color} /> : icon && <Icon name={icon} size={20} color={color} />}
+      {busy ? (
+        <Spinner color={color} />
+      ) : (
+        icon && roomForIcon && <Icon name={icon} size={20} color={color} />
+      )}
       <Text variant="strong" color={color} align="center" className="shrink">
         {label}
       </Text>

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { useLargeText } from '../../hooks/useLargeText';
 import { TINTS } from '../../theme/tints';
 import { classes } from '../../utils/classes';
 
@@ -11,13 +12,15 @@ const FILLS = {
   solidOrange: 'border-orange bg-orange',
 };
 const PADDINGS = { normal: 'p-5', tight: 'p-4', row: 'px-4 py-3', none: '' };
+const SLIM_PADDINGS = { normal: 'p-3', tight: 'p-3', row: 'p-3', none: '' };
 
 /** `fill` is one of FILLS or a tint. With `onPress` the whole card is one button. */
 export function Card({ fill = 'white', padding = 'normal', onPress, className, ...props }) {
+  const paddings = useLargeText() ? SLIM_PADDINGS : PADDINGS;
   const look = classes(
     'rounded-card border shadow-card',
     FILLS[fill] ?? TINTS[fill].box,
-    PADDINGS[padding],
+    paddings[padding],
     className,
   );
   if (!onPress) return <View className={look} {...props} />;

@@ -2,7 +2,6 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { haptics } from '../../services/haptics';
 import { classes } from '../../utils/classes';
-import { Icon } from './Icon';
 import { Text } from './Text';
 
 function ChoicePill({ option, chosen, multiple, fill, onPress }) {
@@ -13,12 +12,11 @@ function ChoicePill({ option, chosen, multiple, fill, onPress }) {
       aria-checked={chosen}
       onPress={onPress}
       className={classes(
-        'min-h-touch min-w-touch max-w-full flex-row items-center justify-center gap-1 rounded-full border py-1 active:opacity-70',
+        'min-h-touch min-w-touch max-w-full flex-row items-center justify-center rounded-card border py-1 active:opacity-70',
         chosen ? 'border-orange bg-orange' : 'border-line bg-white',
         fill ? 'grow px-2' : 'px-4',
       )}
     >
-      {option.icon && <Icon name={option.icon} size={18} color={chosen ? 'ink' : 'navy'} />}
       <Text variant="strong" color={chosen ? 'ink' : 'navy'} align="center" className="shrink">
         {option.label}
       </Text>
@@ -30,7 +28,7 @@ const toggled = (values, value) =>
   values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 
 /**
- * Filters, segments and choices. `options` is `[{value, label, icon?}]`; `label` names the group.
+ * Filters, segments and choices. `options` is `[{value, label}]`; `label` names the group.
  * `layout`: `wrap`, `fill` (segments that share the width) or `scroll` (one sliding line).
  */
 export function ChoicePills({ label, options, value, onChange, multiple, layout = 'wrap' }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { ErrorNote } from './ErrorNote';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -23,22 +23,16 @@ export function ConfirmSheet({
   const footer = (
     <>
       <ErrorNote error={error} />
-      <View className="flex-row gap-3">
-        <Button
-          variant="secondary"
-          className="flex-1"
-          label={cancelLabel ?? t('common.notNow')}
-          onPress={onClose}
-        />
+      <ButtonRow>
+        <Button variant="secondary" label={cancelLabel ?? t('common.notNow')} onPress={onClose} />
         <Button
           variant={destructive ? 'danger' : 'primary'}
-          className="flex-1"
           label={confirmLabel}
           busy={busy}
           disabled={disabled}
           onPress={onConfirm}
         />
-      </View>
+      </ButtonRow>
     </>
   );
   return (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { fontOf, TYPE } from '../../theme/type';
 import { classes } from '../../utils/classes';
 import { inputBox } from './FieldFrame';
 
@@ -20,7 +21,8 @@ export function MomentInput({ mode, label, value, min, max, invalid, onChange })
       max={max}
       onChange={change}
       onBlur={() => setHalfTyped(false)}
-      className={classes(inputBox(invalid), 'w-full min-w-0 !px-3 text-body text-ink')}
+      className={classes(inputBox(invalid), 'w-full min-w-0 !px-2 text-ink')}
+      style={{ fontSize: fontOf(TYPE.body).fontSize }}
     />
   );
 }

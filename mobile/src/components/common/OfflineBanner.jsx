@@ -12,13 +12,13 @@ export function OfflineBanner() {
     <View
       role="status"
       aria-live="polite"
-      className="mx-gutter my-1 flex-row items-center gap-2 rounded-box bg-ink px-3 py-2"
+      className="mx-gutter my-1 flex-row flex-wrap items-center gap-x-2 rounded-box bg-ink px-3 py-2"
     >
       <Icon name="cloud-off-outline" size={18} color="white" />
       <Text variant="label" color="white">
         {t('common.offline')}
       </Text>
-      <Text variant="small" color="white" className="flex-1">
+      <Text variant="small" color="white" className="max-w-full">
         {t('common.offlineDetail')}
       </Text>
     </View>

@@ -11,7 +11,7 @@ export function Pill({ label, tint = 'navy', icon, className, ...props }) {
   return (
     <View
       className={classes(
-        'max-w-full flex-row items-center gap-1 rounded-full border px-2.5 py-1',
+        'max-w-full flex-row items-center gap-1 rounded-box border px-2.5 py-1',
         box,
         className,
       )}

@@ -2,12 +2,14 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { use } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefresh } from '../../hooks/useRefresh';
 import { classes } from '../../utils/classes';
+import { FieldScroll } from './FieldScroll';
 import { OfflineBanner } from './OfflineBanner';
+import { BAR_TEXT_SCALE, TextLimit } from './Text';
 import { TitleBar } from './TitleBar';
 
 const COLUMN = 'w-full max-w-content self-center';
@@ -15,14 +17,13 @@ const COLUMN = 'w-full max-w-content self-center';
 function ScrollingBody({ onRefresh, children }) {
   const refresh = useRefresh(onRefresh);
   return (
-    <ScrollView
+    <FieldScroll
       className="flex-1"
       contentContainerClassName={classes(COLUMN, 'grow gap-4 px-gutter pb-6 pt-2')}
-      keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refresh} />}
     >
       {children}
-    </ScrollView>
+    </FieldScroll>
   );
 }
 
@@ -34,6 +35,7 @@ function ScrollingBody({ onRefresh, children }) {
 export function Screen({
   title,
   subtitle,
+  badge,
   leading,
   action,
   back,
@@ -57,21 +59,24 @@ export function Screen({
     >
       {focused && <StatusBar style={band ? 'light' : 'dark'} />}
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
-        <View
-          className={band ? 'mb-2 rounded-b-bar bg-navy' : 'bg-page'}
-          style={{ paddingTop: insets.top }}
-        >
-          <View className={COLUMN}>
-            {band && <View className="px-gutter py-4">{band}</View>}
-            {title !== undefined && (
-              <TitleBar {...{ title, subtitle, leading, action }} back={back ?? !inTabs} />
-            )}
+        <TextLimit value={BAR_TEXT_SCALE.top}>
+          {' '}
+          <View
+            className={band ? 'mb-2 rounded-b-bar bg-navy' : 'bg-page'}
+            style={{ paddingTop: insets.top }}
+          >
+            <View className={COLUMN}>
+              {band && <View className="px-gutter py-4 sm:py-8">{band}</View>}
+              {title !== undefined && (
+                <TitleBar {...{ title, subtitle, badge, leading, action }} back={back ?? !inTabs} />
+              )}
+            </View>
           </View>
-        </View>
-        <View className={COLUMN}>
-          <OfflineBanner />
-          {toolbar && <View className="gap-2 px-gutter pb-2 pt-1">{toolbar}</View>}
-        </View>
+          <View className={COLUMN}>
+            <OfflineBanner />
+            {toolbar && <View className="gap-2 px-gutter pb-2 pt-1">{toolbar}</View>}
+          </View>
+        </TextLimit>
         {scroll ? (
           <ScrollingBody onRefresh={onRefresh}>{children}</ScrollingBody>
         ) : (
@@ -79,7 +84,9 @@ export function Screen({
         )}
         {footer && (
           <View className="border-t border-line bg-white">
-            <View className={classes(COLUMN, 'gap-2 px-gutter py-3')}>{footer}</View>
+            <View className={classes(COLUMN, 'gap-2 px-gutter py-3')}>
+              <TextLimit value={BAR_TEXT_SCALE.bottom}>{footer}</TextLimit>
+            </View>
           </View>
         )}
       </KeyboardAvoidingView>

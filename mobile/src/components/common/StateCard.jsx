@@ -7,11 +7,11 @@ import { Text } from './Text';
 /** Stands where content would be. `action` is `{label, onPress}`. */
 export function StateCard({ icon, message, action, loading, failed }) {
   return (
-    <Card fill={failed ? 'red' : 'white'} className="items-center gap-3">
+    <Card fill={failed ? 'red' : 'white'} className="items-center gap-3 sm:py-12">
       {loading ? (
         <Spinner size="large" />
       ) : (
-        <IconChip icon={icon} size={56} tint={failed ? 'red' : 'orange'} />
+        <IconChip always icon={icon} size={56} tint={failed ? 'red' : 'orange'} />
       )}
       <Text role={failed ? 'alert' : undefined} color={failed ? 'red' : 'muted'} align="center">
         {message}

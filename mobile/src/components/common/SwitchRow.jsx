@@ -1,8 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { haptics } from '../../services/haptics';
 import { classes } from '../../utils/classes';
-import { Text } from './Text';
+import { RowText } from './RowText';
 import { Toggle } from './Toggle';
 
 /** The whole row is the switch, so that it is large enough for a thumb. */
@@ -21,16 +21,7 @@ export function SwitchRow({ label, detail, value, onChange, disabled, className,
       className={classes('min-h-touch flex-row items-center gap-3 active:opacity-70', className)}
       {...props}
     >
-      <View className="flex-1">
-        <Text variant="strong" color={disabled ? 'muted' : 'ink'}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowText label={label} detail={detail} color={disabled ? 'muted' : 'ink'} />
       <Toggle value={value} disabled={disabled} />
     </Pressable>
   );

@@ -1,21 +1,16 @@
+import { createContext, use } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { useDirection } from '../../hooks/useDirection';
+import { useLargeText } from '../../hooks/useLargeText';
 import colors from '../../theme/colors.json';
+import { fontOf, MOST_TEXT_SCALE, TYPE } from '../../theme/type';
+import { breakable } from '../../utils/breakable';
 import { classes } from '../../utils/classes';
 
-const VARIANTS = {
-  title: 'text-title font-bold',
-  heading: 'text-heading font-bold',
-  section: 'text-section font-bold',
-  lead: 'text-lead font-bold',
-  body: 'text-body',
-  strong: 'text-body font-bold',
-  small: 'text-small',
-  label: 'text-small font-bold',
-  caption: 'text-overline font-semibold',
-  overline: 'text-overline font-bold uppercase',
-};
+/** Limits how far text grows inside a pinned bar, which would otherwise leave no room to scroll. */
+export const TextLimit = createContext(MOST_TEXT_SCALE);
+export const BAR_TEXT_SCALE = { top: 1.3, bottom: 1.6 };
 
 // Native swaps left and right by itself in a mirrored layout; the web does not.
 const ALIGNMENTS = {
@@ -32,20 +27,32 @@ export function Text({
   ltr,
   className,
   style,
+  maxFontSizeMultiplier = TYPE[variant].most ?? MOST_TEXT_SCALE,
+  children,
   ...props
 }) {
   // Tracking would pull Arabic's joined letters apart.
   const tracked = useDirection() === 'ltr' && variant === 'overline';
+  const most = Math.min(maxFontSizeMultiplier, use(TextLimit));
+  const large = useLargeText();
   return (
     <NativeText
       className={classes(
-        VARIANTS[variant],
+        variant === 'overline' && 'uppercase',
         ALIGNMENTS[align],
         tracked && 'tracking-widest',
         className,
       )}
-      style={[{ color: colors[color] }, ltr && { writingDirection: 'ltr' }, style]}
+      maxFontSizeMultiplier={most}
+      style={[
+        fontOf(TYPE[variant], most),
+        { color: colors[color] },
+        ltr && { writingDirection: 'ltr' },
+        style,
+      ]}
       {...props}
-    />
+    >
+      {large && typeof children === 'string' ? breakable(children) : children}
+    </NativeText>
   );
 }

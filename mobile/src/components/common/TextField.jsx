@@ -1,33 +1,29 @@
 import { useController } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useDirection } from '../../hooks/useDirection';
-import colors from '../../theme/colors.json';
+import { useLargeText } from '../../hooks/useLargeText';
 import { classes } from '../../utils/classes';
 import { FieldFrame, inputBox } from './FieldFrame';
+import { Input } from './Input';
 import { Text } from './Text';
 
-/** Other props go to the TextInput. `ltr` is for phones, IBANs and numbers; `suffix` for a unit. */
-export function TextField({
-  control,
-  name,
-  label,
-  hint,
-  suffix,
-  ltr,
-  multiline,
-  className,
-  ...input
-}) {
+/** Other props go to the Input. `suffix` is for a unit. */
+export function TextField({ control, name, label, hint, suffix, multiline, className, ...input }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  const direction = useDirection();
+  // Large digits would run under the unit.
+  const unitInLabel = useLargeText() && suffix;
   return (
-    <FieldFrame label={label} hint={hint} error={error?.message} className={className}>
+    <FieldFrame
+      label={unitInLabel ? `${label} (${suffix})` : label}
+      hint={hint}
+      error={error?.message}
+      className={className}
+    >
       <View className="justify-center">
-        <TextInput
+        <Input
           ref={ref}
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -36,16 +32,10 @@ export function TextField({
           onBlur={onBlur}
           multiline={multiline}
           textAlignVertical={multiline ? 'top' : 'center'}
-          placeholderTextColor={colors.muted}
-          className={classes(inputBox(error), 'py-3 text-[16px] text-ink', multiline && 'h-32')}
-          // Unlike Text, an input is not mirrored by the platform.
-          style={{
-            textAlign: direction === 'rtl' ? 'right' : 'left',
-            ...(ltr && { writingDirection: 'ltr' }),
-          }}
+          className={classes(inputBox(error), 'py-3', multiline && 'h-32')}
           {...input}
         />
-        {suffix ? (
+        {suffix && !unitInLabel ? (
           <View className="pointer-events-none absolute end-4">
             <Text variant="strong" color="muted">
               {suffix}

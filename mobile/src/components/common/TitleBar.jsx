@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useLargeText } from '../../hooks/useLargeText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export function TitleBar({ title, subtitle, back, leading, action }) {
+/** A `badge`, such as a status, goes under the title, where it takes none of a long name's room. */
+export function TitleBar({ title, subtitle, badge, back, leading, action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const large = useLargeText();
   return (
-    <View className="flex-row items-center gap-3 px-gutter pb-2 pt-3">
+    <View className="flex-row items-center gap-3 px-gutter pb-2 pt-3 sm:pb-4 sm:pt-8">
       {back && (
         <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
       )}
@@ -18,17 +21,19 @@ export function TitleBar({ title, subtitle, back, leading, action }) {
         <Text
           role="heading"
           aria-level={1}
-          variant={back ? 'section' : 'title'}
+          variant={back || large ? 'section' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          {badge}
+          {subtitle ? (
+            <Text variant="small" color="muted" className="max-w-full">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
       </View>
       {action}
     </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { ErrorNote } from '../common/ErrorNote';
 import { Note } from '../common/Note';
 import { Spinner } from '../common/Spinner';
@@ -22,24 +23,17 @@ function DeniedNote({ access, onDismiss }) {
       title={t(`media.denied.${access}`)}
       message={t(IN_BROWSER ? 'media.denied.inBrowser' : `media.denied.${access}Why`)}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         {!IN_BROWSER && (
           <Button
             compact
             variant="secondary"
-            className="grow"
             label={t('media.openSettings')}
             onPress={openSettings}
           />
         )}
-        <Button
-          compact
-          variant="link"
-          className="grow"
-          label={t('common.notNow')}
-          onPress={onDismiss}
-        />
-      </View>
+        <Button compact variant="link" label={t('common.notNow')} onPress={onDismiss} />
+      </ButtonRow>
     </Note>
   );
 }

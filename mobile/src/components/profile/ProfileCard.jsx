@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
+import { classes } from '../../utils/classes';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -14,6 +16,7 @@ const STATUS_TINTS = { draft: 'grey', pending: 'amber', approved: 'green', suspe
 export function ProfileCard({ profile, onEdit }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const large = useLargeText();
   const { displayName, type, city, status, bio, yearsExperience } = profile;
   const experience = yearsExperience
     ? t('format.years', { count: yearsExperience })
@@ -25,9 +28,9 @@ export function ProfileCard({ profile, onEdit }) {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-4">
-        <Avatar name={displayName} url={profile.photoUrl} size={72} />
-        <View className="flex-1 gap-1">
+      <View className={classes('gap-4', !large && 'flex-row items-center')}>
+        <Avatar always name={displayName} url={profile.photoUrl} size={72} />
+        <View className="shrink gap-1">
           <Text variant="lead">{displayName}</Text>
           <Text variant="small" color="muted">
             {format.list([t(`provider.types.${type}`), city])}

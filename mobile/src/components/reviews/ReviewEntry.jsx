@@ -18,18 +18,20 @@ export function ReviewEntry({ review, onOpenBooking }) {
         <Avatar name={review.parentName} />
         <View className="flex-1">
           <Text variant="strong">{review.parentName}</Text>
-          <Text variant="small" color="muted">
-            {format.date(review.createdAt)}
-          </Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Stars rating={review.rating} />
+            <Text variant="small" color="muted">
+              {format.date(review.createdAt)}
+            </Text>
+          </View>
         </View>
-        <Stars rating={review.rating} />
       </View>
       {review.text ? <Text>{review.text}</Text> : null}
       <Button
         compact
-        variant="link"
+        variant="secondary"
         icon="calendar-check-outline"
-        className="-mx-3 -mb-2 self-start"
+        className="mt-1 max-w-full self-start"
         label={t('reviews.booking', { reference })}
         onPress={onOpenBooking}
       />

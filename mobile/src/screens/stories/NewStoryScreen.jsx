@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LeaveGuard } from '../../components/common/LeaveGuard';
 import { Note } from '../../components/common/Note';
+import { OfflineHint } from '../../components/common/OfflineHint';
 import { QueryState } from '../../components/common/QueryState';
 import { Screen } from '../../components/common/Screen';
 import { SubmitButton } from '../../components/common/SubmitButton';
@@ -35,14 +36,7 @@ export default function NewStoryScreen({ navigation }) {
 
   const footer = (
     <>
-      {!online && <Note icon="cloud-off-outline" message={t('common.needsConnection')} />}
-      {online && nobody && (
-        <Note
-          icon="account-off-outline"
-          title={t('stories.nobody')}
-          message={t('stories.nobodyWhy')}
-        />
-      )}
+      <OfflineHint />
       <TransferBar label={t('media.uploading')} progress={progress} />
       <SubmitButton
         form={form}
@@ -55,6 +49,13 @@ export default function NewStoryScreen({ navigation }) {
 
   return (
     <Screen title={t('stories.new')} subtitle={t('stories.newHint')} footer={footer}>
+      {nobody && (
+        <Note
+          icon="account-off-outline"
+          title={t('stories.nobody')}
+          message={t('stories.nobodyWhy')}
+        />
+      )}
       <StoryFileField control={control} disabled={isSubmitting} />
       <QueryState query={audience}>
         {(bookings) => !nobody && <AudienceFields control={control} bookings={bookings} />}
