@@ -133,3 +133,16 @@ test('a message queued until the chat has closed shows as failed, with the reaso
   await page.getByRole('textbox', { name: 'Message' }).waitFor({ state: 'hidden' });
   assert.deepEqual(await received(), []);
 });
+
+test('unsent words are still there after a restart, and gone once sent', async (t) => {
+  const { provider, path } = await newChat();
+  const page = await app.open(t, { as: provider, path });
+  const box = page.getByRole('textbox', { name: 'Message' });
+  await box.fill('She ate all her');
+  await page.goto('chats');
+  await page.getByRole('button', { name: 'Draft: She ate all her' }).click();
+  assert.equal(await box.inputValue(), 'She ate all her');
+  await send(page, 'She ate all her lunch');
+  await page.reload();
+  assert.equal(await box.inputValue(), '');
+});

@@ -6,12 +6,9 @@ import { currentSession, wipeAtSignOut } from './session';
 // Each message has a row of its own, so that two browser tabs cannot overwrite each other's.
 const PREFIX = 'outbox:';
 
-const empty = () => ({ entries: [], progress: {}, drafts: {} });
+const empty = () => ({ entries: [], progress: {} });
 
-/**
- * `entries` are the unsent messages, oldest first. An upload's `progress`, by clientId, and what
- * is still being written, by conversation, are not stored.
- */
+/** `entries` are the unsent messages, oldest first. Uploads' `progress`, by clientId, is not stored. */
 export const useOutboxStore = create(empty);
 
 const storedKeys = async () =>
@@ -46,15 +43,10 @@ export function removeEntry(entry) {
   return AsyncStorage.removeItem(PREFIX + entry.clientId);
 }
 
-// An undefined value takes its key out.
-const setIn = (field) => (key, value) =>
-  useOutboxStore.setState(({ [field]: { [key]: old, ...others } }) => ({
-    [field]: value === undefined ? others : { ...others, [key]: value },
+export const noteProgress = (clientId, share) =>
+  useOutboxStore.setState(({ progress: { [clientId]: old, ...others } }) => ({
+    progress: share === undefined ? others : { ...others, [clientId]: share },
   }));
-
-export const noteProgress = setIn('progress');
-
-export const keepDraft = setIn('drafts');
 
 wipeAtSignOut(async () => {
   useOutboxStore.setState(empty());
