@@ -144,4 +144,22 @@ test('reviews show their average and spread, and a new one arrives live', async 
   await shows(page, '<b>Late</b>');
   await shows(page, '3.5');
   await page.getByRole('img', { name: '2 out of 5: 1 review' }).waitFor();
+  await tap(page, `Open booking ${first.id.slice(-6).toUpperCase()}`);
+  await page.waitForURL(`**/bookings/${first.id}`);
+});
+
+test('the time zone and the currency are found by name and chosen', async (t) => {
+  const provider = await approvedProvider(server);
+  const page = await app.open(t, { as: provider, language: 'ar', path: 'profile/edit' });
+  async function choose(field, typed, name) {
+    await page.getByRole('button', { name: field }).click();
+    await page.getByRole('dialog').getByRole('searchbox').fill(typed);
+    await page.getByRole('radio', { name }).click();
+  }
+  await choose('المنطقة الزمنية', 'الاردن', 'توقيت الأردن');
+  await choose('العملة', 'jod', 'دينار أردني');
+  await tap(page, 'حفظ');
+  await shows(page, 'تم الحفظ');
+  const { timeZone, currency } = await ok(provider.get('/profile'));
+  assert.deepEqual([timeZone, currency], ['Asia/Amman', 'JOD']);
 });

@@ -10,6 +10,7 @@ import {
 import { deleteAccount, previewDeletion } from '../controllers/profile/deletion.js';
 import * as profile from '../controllers/profile/profile.js';
 import * as qualifications from '../controllers/profile/qualifications.js';
+import { listRegions } from '../controllers/profile/regions.js';
 import { listReviews } from '../controllers/profile/reviews.js';
 import * as services from '../controllers/profile/services.js';
 import { pageQuery } from '../controllers/support/paging.js';
@@ -25,6 +26,7 @@ import {
 } from './replies/profiles.js';
 
 const DELETION_BLOCKERS = ['bookings_open', 'settlement_open'];
+const namedIds = z.array(z.object({ id: text, name: text }));
 
 export const profileRoutes = forRoles(
   ['provider'],
@@ -53,6 +55,12 @@ export const profileRoutes = forRoles(
       reply: providerReply,
       refuses: { 409: ['currency_locked'], 422: ATTACHING },
       run: profile.editProfile,
+    },
+    {
+      on: 'GET /regions',
+      summary: 'The time zones and currencies to choose from, named in the reader’s language',
+      reply: z.object({ timeZones: namedIds, currencies: namedIds }),
+      run: listRegions,
     },
     {
       on: 'GET /profile/deletion',

@@ -14,6 +14,8 @@ export const changeProfile = (changes) => http.patch('/profile', changes);
 
 export const submitProfile = () => postOnce('/profile/submit');
 
+export const readRegions = () => http.get('/regions');
+
 export const readDeletionOutlook = () => http.get('/profile/deletion');
 
 export const deleteAccount = () => http.delete('/profile');

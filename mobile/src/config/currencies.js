@@ -1,5 +1,5 @@
 // Where a phone is says more than its region setting, and a browser names no currency at all.
-const BY_ZONE = {
+export const CURRENCY_OF_ZONE = {
   'Asia/Riyadh': 'SAR',
   'Asia/Dubai': 'AED',
   'Asia/Kuwait': 'KWD',
@@ -15,4 +15,4 @@ const BY_ZONE = {
   'Europe/London': 'GBP',
 };
 
-export const currencyOfZone = (timeZone) => BY_ZONE[timeZone];
+export const currencyOfZone = (timeZone) => CURRENCY_OF_ZONE[timeZone];

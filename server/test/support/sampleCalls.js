@@ -53,7 +53,7 @@ const theSettlement = (w) => ({ id: w.settlement.id });
  */
 export const SAMPLE_CALLS = {
   ...plain('/health', '/openapi.json', '/home', '/timeline', '/availability', '/profile'),
-  ...plain('/bookings', '/qualifications', '/services', '/reviews', '/conversations'),
+  ...plain('/bookings', '/qualifications', '/services', '/reviews', '/regions', '/conversations'),
   ...plain('/notifications', '/notifications/settings', '/notifications/reminders'),
   ...plain('/stories', '/stories/audience', '/bank-accounts', '/settlements', '/transactions'),
   ...plain('/wallet', '/wallet/releases', '/earnings', '/earnings/expected', '/profile/deletion'),

@@ -1,38 +1,40 @@
 import { useTranslation } from 'react-i18next';
 
+import { CURRENCY_OF_ZONE } from '../../config/currencies';
 import { useFormat } from '../../hooks/useFormat';
+import { useRegions } from '../../hooks/useRegions';
 import { Card } from '../common/Card';
 import { ChoiceField } from '../common/ChoiceField';
 import { SectionTitle } from '../common/SectionTitle';
-import { TextField } from '../common/TextField';
+import { LookupField } from './LookupField';
 
 const WEEK_STARTS = [6, 7, 1];
 
 export function RegionFields({ control, currencyLocked }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const timeZones = useRegions('timeZones');
+  const currencies = useRegions('currencies');
   const days = WEEK_STARTS.map((value) => ({ value, label: format.weekday(value) }));
   return (
     <Card className="gap-4">
       <SectionTitle title={t('provider.region')} />
-      <TextField
-        ltr
+      <LookupField
         control={control}
         name="timeZone"
         label={t('provider.timeZone')}
         hint={t('provider.timeZoneHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
+        query={timeZones}
+        likely={Object.keys(CURRENCY_OF_ZONE)}
       />
-      <TextField
-        ltr
+      <LookupField
         control={control}
         name="currency"
-        readOnly={currencyLocked}
         label={t('provider.currency')}
         hint={t('provider.currencyHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
+        query={currencies}
+        likely={Object.values(CURRENCY_OF_ZONE)}
+        locked={currencyLocked}
       />
       <ChoiceField
         control={control}
