@@ -30,6 +30,10 @@ export const wallClockOf = (instant, zone) => +instant + offsetAt(zone, +instant
 
 export const localDateOf = (instant, zone) => dateOfUtc(wallClockOf(instant, zone));
 
+/** `YYYY-MM-DD HH:mm`. */
+export const localTimeOf = (instant, zone) =>
+  new Date(wallClockOf(instant, zone)).toISOString().slice(0, 16).replace('T', ' ');
+
 function firstInstantAfterGap(zone, before, after) {
   const newOffset = offsetAt(zone, after);
   while (after - before > MINUTE) {

@@ -8,6 +8,8 @@ export default {
       fully_booked: 'Fully booked at this time',
       too_early: 'A booking can be started from 15 minutes before its start time',
       invalid_transition: 'This booking has changed, so that is no longer possible',
+      invalid_transition_requested:
+        'This request has not been accepted. It cannot be withdrawn, and expires if it gets no answer',
       starts_too_soon: 'A booking must start more than an hour from now',
       starts_too_late: 'A booking can start at most a year from now',
       unknown_child: 'Choose from your own children',
@@ -47,6 +49,8 @@ export default {
       fully_booked: 'محجوز بالكامل في هذا الوقت',
       too_early: 'يمكن بدء الحجز قبل موعده بـ 15 دقيقة',
       invalid_transition: 'تغيّرت حالة هذا الحجز، فلم يعد ذلك ممكنًا',
+      invalid_transition_requested:
+        'لم يُقبل هذا الطلب بعد. لا يمكن سحبه، وتنتهي مهلته إن لم يُرد عليه',
       starts_too_soon: 'يجب أن يبدأ الحجز بعد أكثر من ساعة من الآن',
       starts_too_late: 'يجب أن يبدأ الحجز خلال سنة من الآن',
       unknown_child: 'اختر من أطفالك المسجّلين',

@@ -118,7 +118,7 @@ export default {
       details: 'ولي الأمر أو السبب',
       reference: 'المرجع',
       gross: 'الإجمالي',
-      fee: 'عمولة المنصة',
+      fee: 'رسوم المنصة',
       refunded: 'المسترد',
       amount: 'المبلغ',
       balance: 'الرصيد',

@@ -16,12 +16,18 @@ test('times are read as people type them, on the provider’s clock', () => {
     { from: '2027-02-02T09:00', hours: '3.5' },
     { from: '2027-02-02T06:00:00Z', to: '2027-02-02T12:30+03:00' },
     { from: ' Tomorrow at 9 AM ', to: '12.30pm' },
+    { from: '9 am tomorrow', hours: '3.5h' },
+    { from: '09:00 2027-02-02', hours: '3.5 hours' },
     { from: 'tue, 9am', hours: '3,5' },
     { from: '\u200fغداً ٩:٠٠ ص', hours: '٣٫٥' },
   ]) {
     assert.deepEqual(span(times), expected, times.from);
   }
   assert.equal(span({ from: 'monday 12am', hours: '1' }).start, riyadh('2027-02-08 00:00'));
+  assert.deepEqual(
+    span({ from: 'tue noon', to: 'midnight' }),
+    span({ from: 'tue 12:00', hours: '12' }),
+  );
   assert.equal(span({ from: '20:00', to: '01:00' }).end, riyadh('2027-02-02 01:00'));
   assert.equal(span({ from: '20:00', to: '24:00' }).end, riyadh('2027-02-02 00:00'));
   assert.deepEqual(span({ from: '2027-04-29 21:00', to: '03:00' }, 'Africa/Cairo'), {
@@ -41,7 +47,9 @@ test('a time that could be read two ways, or not at all, is refused with the cau
 });
 
 test('amounts keep their sign and their currency’s decimals', () => {
-  assert.equal(typedSignedAmount('-25.50', 'SAR'), -2550);
+  for (const typed of ['-25.50', 'SAR -25.50', '-sar 25.5', '\u201325.50']) {
+    assert.equal(typedSignedAmount(typed, 'SAR'), -2550, typed);
+  }
   assert.equal(typedSignedAmount('+٨٠٫٥٠', 'SAR'), 8050);
   assert.equal(typedSignedAmount('2.625', 'KWD'), 2625);
   assert.throws(() => typedSignedAmount('1.2345', 'SAR'), /only 2 decimal places/);

@@ -2,7 +2,7 @@ import { localDate } from '#rules/inputs/fields';
 import { kindOfRow } from '#rules/ledger';
 import { toDecimalText } from '#rules/money';
 import { startOfMonthAfter } from '#rules/periods';
-import { startOfLocalDate, wallClockOf } from '#rules/zones';
+import { localTimeOf, startOfLocalDate } from '#rules/zones';
 import { MonthlyTotal } from '../../models/MonthlyTotal.js';
 import { BY_TIME, Transaction } from '../../models/Transaction.js';
 import { fieldRefusal } from '../../utils/Refusal.js';
@@ -40,9 +40,8 @@ async function* readLines({ _id, timeZone, currency }, firstDay, opening, t) {
   yield { type: t('statement.opening'), balance: decimal(balance) };
   for await (const row of rows) {
     balance += row.amount;
-    const wallClock = new Date(wallClockOf(row.createdAt, timeZone)).toISOString();
     yield {
-      date: `${wallClock.slice(0, 10)} ${wallClock.slice(11, 16)}`,
+      date: localTimeOf(row.createdAt, timeZone),
       type: typeNames[kindOfRow(row)],
       details: row.parentName ?? row.reason,
       reference: row.bookingId ?? row.settlementId ?? row._id,

@@ -1,11 +1,13 @@
 import { Command, Option } from 'commander';
 
+import { LANGUAGES } from '../../i18n/index.js';
 import { exitWithError } from '../../utils/StartupError.js';
 import { terminalText } from '../../utils/terminalText.js';
 import { CommandError } from './CommandError.js';
 import { openConnection } from './connection.js';
 import { defaultSessionFile } from './session.js';
 import { sharedCommands } from './sharedCommands.js';
+import { typedId } from './typedValues.js';
 
 const PAGING = {
   '--all': 'every page',
@@ -23,21 +25,28 @@ const jsonText = (value) =>
 function report(error, asJson) {
   if (error.syscall) return report(new CommandError(error.message), asJson);
   if (!(error instanceof CommandError)) return exitWithError(error);
-  const fields = Object.entries(error.refusal.fields ?? {}).map((field) => field.join(': '));
-  const text = terminalText([error.message, ...fields].join('\n  '));
-  console.error(asJson ? jsonText({ error: error.refusal }) : text);
+  const { refusal, message } = error;
+  const text = Object.entries(refusal.fields ?? {}).map((field) => field.join(': '));
+  console.error(asJson ? jsonText({ error: refusal }) : terminalText(text.join('\n') || message));
   process.exitCode = 1;
 }
+
+const withQuotingHint = (text, write) =>
+  write(
+    text.includes('too many arguments') ? `${text}Put quotes around a value with spaces.\n` : text,
+  );
 
 /**
  * Runs a role's command line. A command is `{use, about, needs?, takes?, paged?, run, show}`:
  * `needs` and `takes` map required and optional flags to their help, `run(api, options, ...args)`
- * gives the result, and `show(result)` words it unless --json is asked for.
+ * gives the result, and `show(result)` words it unless --json is asked for. An argument
+ * named `…-id` must be an id.
  */
 export async function runCommandLine(role, description, commands) {
   const program = new Command(`childcare-${role}`)
     .description(description)
     .configureHelp({ showGlobalOptions: true })
+    .configureOutput({ outputError: withQuotingHint })
     .addOption(
       new Option('--server <url>', 'the last one signed in to, or http://127.0.0.1:4000').env(
         'CHILDCARE_SERVER',
@@ -49,15 +58,16 @@ export async function runCommandLine(role, description, commands) {
         .default(defaultSessionFile(role)),
     )
     .addOption(
-      new Option('--language <code>', "of the server's messages")
-        .choices(['en', 'ar'])
-        .default('en'),
+      new Option('--language <code>', "of the server's messages").choices(LANGUAGES).default('en'),
     )
     .option('--idempotency-key <key>', 'repeating a creation with one key makes it once')
     .option('--json', "print the API's reply");
 
   for (const { use, about, needs, takes, paged, run, show } of [...sharedCommands, ...commands]) {
     const command = program.command(use).description(about);
+    for (const argument of command.registeredArguments) {
+      if (argument.name().endsWith('-id')) argument.argParser(typedId);
+    }
     for (const option of Object.entries({ ...needs })) command.requiredOption(...option);
     for (const option of Object.entries({ ...takes, ...(paged && PAGING) })) {
       command.option(...option);

@@ -30,7 +30,8 @@ async function verifyTypedCode(api, target) {
   }
 }
 
-async function signIn(api, { code, sendOnly }, target) {
+async function signIn(api, { code, sendOnly }, words) {
+  const target = words.join(' ');
   let tokens;
   if (code) {
     tokens = await verify(api, target, code);
@@ -47,7 +48,7 @@ async function signIn(api, { code, sendOnly }, target) {
 
 export const sharedCommands = [
   {
-    use: 'sign-in <phone-or-email>',
+    use: 'sign-in <phone-or-email...>',
     about: 'Get a one-time code and type it in',
     takes: {
       '--send-only': 'step one for scripts: send the code and stop',

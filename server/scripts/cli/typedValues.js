@@ -1,7 +1,8 @@
 import { HOUR, MINUTE } from '#rules/durations';
-import { dateOfUtc, shiftDate, weekdayOf } from '#rules/localDates';
+import { clockTime } from '#rules/inputs/fields';
+import { dateOfUtc, minutesOfClock, shiftDate, weekdayOf } from '#rules/localDates';
 import { exponentOf, parseAmount } from '#rules/money';
-import { tidyClockTime, tidyTyped } from '#rules/typed';
+import { tidyTyped } from '#rules/typed';
 import { instantOfWallClock, localDateOf } from '#rules/zones';
 import { translatorFor } from '../../i18n/index.js';
 import { CommandError } from './CommandError.js';
@@ -9,10 +10,34 @@ import { CommandError } from './CommandError.js';
 export const WEEKDAYS = 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday'.split(' ');
 const DAYS_AHEAD = { today: 0, اليوم: 0, tomorrow: 1, غدا: 1, غداً: 1, غدًا: 1 };
 const LONGEST_NIGHT = 12 * HOUR;
+const NAMED_TIMES = new Map([
+  ['noon', '12:00'],
+  ['midnight', '24:00'],
+]);
 
-/** `-25.50` as minor units. */
+export const typedWord = (typed) => tidyTyped(typed).toLowerCase();
+
+/** A record's id, or a conversation's, which is two of them. */
+export function typedId(typed) {
+  const id = typedWord(typed);
+  if (/^[\da-f]{24}(-[\da-f]{24})?$/.test(id)) return id;
+  throw new CommandError(
+    `"${typed}" is not an id. Copy it whole from a list: it has 24 characters.`,
+  );
+}
+
+export function typedRating(typed) {
+  const [, stars] = typedWord(typed).match(/^([1-5])(\/5)?$/) ?? [];
+  if (!stars)
+    throw new CommandError(`"${typed}" is not a rating: give a whole number from 1 to 5.`);
+  return Number(stars);
+}
+
+/** `-25.50`, or `SAR -25.50` as tables show it, in minor units. */
 export function typedSignedAmount(typed, currency) {
-  const [, sign, digits] = tidyTyped(typed).match(/^([-+\u2212]?)(.*)$/s);
+  const [, sign, digits] = typedWord(typed)
+    .replace(currency.toLowerCase(), '')
+    .match(/^\s*([-+\u2013\u2212]?)(.*)$/s);
   const { amount, problem } = parseAmount(digits, currency);
   if (problem) {
     const why = translatorFor('en')(`problems.${problem}`, { limit: exponentOf(currency) });
@@ -46,23 +71,27 @@ function minutesOfTime(time) {
     const [, hour, minute = 0, half] = twelveHour;
     return ((hour % 12) + (['pm', 'م'].includes(half) ? 12 : 0)) * 60 + Number(minute);
   }
-  const clock = tidyClockTime(time);
-  if (!/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/.test(clock)) {
+  const clock = clockTime.safeParse(NAMED_TIMES.get(time) ?? time).data;
+  if (!clock) {
     throw new CommandError(`"${time}" is not a time of day, such as 09:30, 17:00 or 5pm.`);
   }
-  return clock.slice(0, 2) * 60 + Number(clock.slice(3));
+  return minutesOfClock(clock);
 }
 
 /** `{instant}` for text with its own offset, else `{day?, minutes}`. */
 function readMoment(typed) {
-  const text = tidyTyped(typed).toLowerCase();
+  const text = typedWord(typed);
   const instant = /\dt[\d:.]+(z|[+-]\d\d:\d\d)$/.test(text) && Date.parse(text.toUpperCase());
   if (instant && typedDate(text.slice(0, 10))) return { instant };
   const words = text
     .replace(/(?<=\d)t(?=\d)|,|\bat\b/g, ' ')
-    .replace(/\s+(?=(am|pm|ص|م)$)/, '')
+    .replace(/\s+(?=(am|pm|ص|م)(\s|$))/, '')
+    .trim()
     .split(/\s+/);
-  return { minutes: minutesOfTime(words.pop()), day: words.join(' ') };
+  const endsWithDay =
+    words.length > 1 && /^\D+$|^\d{4}\D/.test(words.at(-1)) && !NAMED_TIMES.has(words.at(-1));
+  const time = endsWithDay ? words.shift() : words.pop();
+  return { minutes: minutesOfTime(time), day: words.join(' ') };
 }
 
 /** The start and end of a booking, from times typed in the provider's zone. */
@@ -77,7 +106,11 @@ export function typedSpan({ from, to, hours }, zone, now) {
   const start = instantOf(readMoment(from), today);
 
   function endAfterHours() {
-    const length = Number(tidyTyped(hours).replace(/[,\u066b]/, '.'));
+    const length = Number(
+      typedWord(hours)
+        .replace(/[,\u066b]/, '.')
+        .replace(/h(ours?)?$/, ''),
+    );
     if (!(length > 0 && length < 10_000)) {
       throw new CommandError(`"${hours}" is not a number of hours, such as 2 or 2.5.`);
     }
@@ -100,11 +133,12 @@ export function typedSpan({ from, to, hours }, zone, now) {
 }
 
 /** The ids of the records that were typed by name or id. */
-export const typedIds = (typed, records, kind) =>
-  typed.map((word) => {
-    const plain = (text) => tidyTyped(text).toLowerCase();
-    const found = records.filter(({ id, name }) => id === word || plain(name) === plain(word));
+export function typedIds(typed, records, kind) {
+  const ids = typed.map((word) => {
+    const found = records.filter(({ id, name }) => [id, typedWord(name)].includes(typedWord(word)));
     if (found.length === 1) return found[0].id;
     const known = records.map(({ id, name }) => `${name} (${id})`).join(', ') || 'none';
     throw new CommandError(`"${word}" does not name exactly one ${kind}. There are: ${known}.`);
   });
+  return [...new Set(ids)];
+}

@@ -1,7 +1,7 @@
 import Table from 'cli-table3';
 
 import { toMoneyText } from '#rules/money';
-import { wallClockOf } from '#rules/zones';
+import { localTimeOf } from '#rules/zones';
 import { terminalText } from '../../utils/terminalText.js';
 
 const WRAP_AT = 60;
@@ -10,8 +10,7 @@ const OWN_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 export const amountText = (amount, currency) =>
   toMoneyText(amount, currency).replace('\u00a0', ' ');
 
-export const timeText = (instant, zone = OWN_ZONE) =>
-  new Date(wallClockOf(new Date(instant), zone)).toISOString().slice(0, 16).replace('T', ' ');
+export const timeText = (instant, zone = OWN_ZONE) => localTimeOf(new Date(instant), zone);
 
 export const lines = (items, describe) => items?.map(describe).join('\n');
 export const joined = (...parts) => parts.filter(Boolean).join(', ');

@@ -1,7 +1,7 @@
 import { SETTLEMENT_STATUSES } from '#rules/ledger';
 import { CommandError } from '../cli/CommandError.js';
 import { path } from '../cli/connection.js';
-import { typedSignedAmount } from '../cli/typedValues.js';
+import { typedSignedAmount, typedWord } from '../cli/typedValues.js';
 import { amountOf, cardOf, providerName, spanText, tableOf, timeOf } from '../cli/views.js';
 
 const QUEUE_COLUMNS = {
@@ -71,7 +71,8 @@ export const moneyCommands = [
     about: 'List settlements; the payout queue is --status requested',
     takes: { '--status <status>': SETTLEMENT_STATUSES.join(', ') },
     paged: true,
-    run: (api, { status, ...paging }) => api.list('/operator/settlements', paging, { status }),
+    run: (api, { status, ...paging }) =>
+      api.list('/operator/settlements', paging, { status: status && typedWord(status) }),
     show: tableOf(QUEUE_COLUMNS),
   },
   {

@@ -1,5 +1,6 @@
 import { PROVIDER_STATUSES } from '#rules/inputs/profile';
 import { path } from '../cli/connection.js';
+import { typedWord } from '../cli/typedValues.js';
 import { cardOf, joined, PROVIDER_COLUMNS, PROVIDER_DETAILS, tableOf } from '../cli/views.js';
 
 const NOTE = { '--note <text>': 'shown to the provider' };
@@ -16,7 +17,13 @@ const showQualifications = tableOf(QUALIFICATION_COLUMNS, 'No qualifications.');
 
 const settingStatus = (status) => ({
   run: (api, { note }, id) => api.patch(path`/operator/providers/${id}`, { status, note }),
-  show: cardOf({ Provider: 'id', Name: 'displayName', Status: 'status', Note: 'statusNote' }),
+  show: cardOf({
+    Provider: 'id',
+    Name: 'displayName',
+    Type: 'type',
+    Status: 'status',
+    Note: 'statusNote',
+  }),
 });
 const settingVerification = (verification) => ({
   run: (api, { note }, id) =>
@@ -30,7 +37,8 @@ export const vettingCommands = [
     about: 'List providers; those waiting for you have --status pending',
     takes: { '--status <status>': PROVIDER_STATUSES.join(', ') },
     paged: true,
-    run: (api, { status, ...paging }) => api.list('/operator/providers', paging, { status }),
+    run: (api, { status, ...paging }) =>
+      api.list('/operator/providers', paging, { status: status && typedWord(status) }),
     show: tableOf({ ...PROVIDER_COLUMNS, Status: 'status' }),
   },
   {
@@ -48,7 +56,7 @@ export const vettingCommands = [
   },
   {
     use: 'send-back <provider-id>',
-    about: 'Return a pending profile to draft',
+    about: 'Return a pending or suspended profile to draft',
     needs: NOTE,
     ...settingStatus('draft'),
   },

@@ -1,7 +1,6 @@
-import { tidyTyped } from '#rules/typed';
 import { CommandError } from '../cli/CommandError.js';
 import { path } from '../cli/connection.js';
-import { typedIds, typedSpan, WEEKDAYS } from '../cli/typedValues.js';
+import { typedIds, typedRating, typedSpan, WEEKDAYS } from '../cli/typedValues.js';
 import {
   amountOf,
   amountText,
@@ -138,7 +137,7 @@ export const bookingCommands = [
     needs: { '--rating <stars>': '1 to 5' },
     takes: { '--text <text>': 'what other parents should know' },
     run: (api, { rating, text }, id) =>
-      api.post(path`/parent/bookings/${id}/review`, { rating: Number(tidyTyped(rating)), text }),
+      api.post(path`/parent/bookings/${id}/review`, { rating: typedRating(rating), text }),
     show: cardOf({ Review: 'id', Rating: 'rating', Text: 'text' }),
   },
 ];

@@ -1,3 +1,4 @@
+import { CommandError } from '../cli/CommandError.js';
 import { path } from '../cli/connection.js';
 import { typedDate, typedIds } from '../cli/typedValues.js';
 import { uploadIfGiven } from '../cli/upload.js';
@@ -21,16 +22,23 @@ const CARE_NOTES = {
 
 const childFields = ({ born, ...fields }) => ({ ...fields, birthDate: born && typedDate(born) });
 
+const ownProfile = (api) =>
+  api.get('/parent/profile').catch((error) => {
+    if (error.refusal?.code !== 'not_found') throw error;
+    throw new CommandError('No profile yet: set one with profile NAME.', { code: 'not_found' });
+  });
+
 export const ownChildren = async (api) => (await api.getAll('/parent/children')).items;
 
 export const familyCommands = [
   {
-    use: 'profile [name]',
+    use: 'profile [name...]',
     about: 'Show your profile, or set the name and photo that providers see',
     takes: { '--photo <file>': 'a JPEG, PNG or WebP' },
-    async run(api, { photo }, name) {
-      if (!name && !photo) return api.get('/parent/profile');
-      const displayName = name ?? (await api.get('/parent/profile')).displayName;
+    async run(api, { photo }, words) {
+      const name = words.join(' ');
+      if (!name && !photo) return ownProfile(api);
+      const displayName = name || (await ownProfile(api)).displayName;
       return api.put('/parent/profile', { displayName, photoUrl: await uploadIfGiven(api, photo) });
     },
     show: cardOf({ Parent: 'id', Name: 'displayName', Photo: 'photoUrl' }),
@@ -43,19 +51,23 @@ export const familyCommands = [
     show: tableOf(CHILD_COLUMNS, 'No children yet: add one with add-child.'),
   },
   {
-    use: 'add-child <name>',
+    use: 'add-child <name...>',
     about: 'Add a child',
     needs: BORN,
     takes: CARE_NOTES,
-    run: (api, options, name) => api.post('/parent/children', { name, ...childFields(options) }),
+    run: (api, options, words) =>
+      api.post('/parent/children', { name: words.join(' '), ...childFields(options) }),
     show: cardOf(CHILD_COLUMNS),
   },
   {
-    use: 'edit-child <child>',
+    use: 'edit-child <child...>',
     about: "Change a child's details, given the name or id",
     takes: { '--name <name>': 'a new name', ...BORN, ...CARE_NOTES },
-    async run(api, options, child) {
-      const [id] = typedIds([child], await ownChildren(api), 'child');
+    async run(api, options, words) {
+      if (Object.keys(options).length === 0) {
+        throw new CommandError('Say what to change, such as --allergies Nuts. See --help.');
+      }
+      const [id] = typedIds([words.join(' ')], await ownChildren(api), 'child');
       return api.patch(path`/parent/children/${id}`, childFields(options));
     },
     show: cardOf(CHILD_COLUMNS),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { CommandError } from '../cli/CommandError.js';
 import { path } from '../cli/connection.js';
+import { typedWord } from '../cli/typedValues.js';
 import { uploadIfGiven } from '../cli/upload.js';
 import { cardOf, joined, providerName, tableOf, timeOf } from '../cli/views.js';
 
@@ -20,6 +21,17 @@ async function conversationId(api, id) {
   });
 }
 
+// The API passes over an id that it does not know, which would hide a slip of the hand.
+async function notificationIds(api, typed) {
+  const { items } = await api.getAll('/notifications');
+  const ids = typed.map((word) => {
+    const found = items.find(({ id, seq }) => [id, String(seq)].includes(typedWord(word)));
+    if (found) return found.id;
+    throw new CommandError(`No notification has the seq or id "${word}".`, { code: 'not_found' });
+  });
+  return [...new Set(ids)];
+}
+
 export const inboxCommands = [
   {
     use: 'notifications',
@@ -36,10 +48,13 @@ export const inboxCommands = [
     }),
   },
   {
-    use: 'mark-read [ids...]',
+    use: 'mark-read [seqs-or-ids...]',
     about: 'Mark these notifications as read, or all of them',
-    run: (api, options, ids) =>
-      api.post('/notifications/read', ids.length ? { ids } : { all: true }),
+    run: async (api, options, typed) =>
+      api.post(
+        '/notifications/read',
+        typed.length ? { ids: await notificationIds(api, typed) } : { all: true },
+      ),
     show: () => 'Marked as read.',
   },
   {
@@ -73,6 +88,7 @@ export const inboxCommands = [
     about: 'Send a message',
     takes: { '--photo <file>': 'a photo to attach' },
     async run(api, { photo }, typedId, words) {
+      if (!words.length && !photo) throw new CommandError('Give a text, a --photo or both.');
       const id = await conversationId(api, typedId);
       return api.post(path`/conversations/${id}/messages`, {
         clientId: randomUUID(),
