@@ -24,7 +24,8 @@ export const takeAction =
     return withProvider(actor, providerId, async (unit, provider) => {
       const booking = await findOwnBooking(actor, id, unit.session);
       const code = transitionRefusal(booking, action, actor.role, unit.now);
-      if (code) throw new Refusal(409, code, { details: { status: booking.status } });
+      const { status } = booking;
+      if (code) throw new Refusal(409, code, { values: { context: status }, details: { status } });
       if (action === 'accept') await requirePlace(unit, provider, booking);
 
       const row = {
