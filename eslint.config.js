@@ -1,10 +1,12 @@
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import imports from 'eslint-plugin-import';
 import globals from 'globals';
 
 // Imports only point down each list; folders on one line are peers.
 const APP_LAYERS = [
+  ['App.jsx'],
   ['navigation'],
   ['screens'],
   ['components'],
@@ -16,6 +18,7 @@ const APP_LAYERS = [
 ];
 const SERVER_LAYERS = [
   ['scripts'],
+  ['index.js', 'app.js'],
   ['routes'],
   ['realtime', 'jobs'],
   ['middleware'],
@@ -25,21 +28,30 @@ const SERVER_LAYERS = [
   ['config', 'i18n', 'utils'],
 ];
 
-const enforceLayers = (root, layers) =>
-  layers.slice(1).map((folders, index) => {
-    const above = layers.slice(0, index + 1).flat();
-    const regex = `^(\\.\\./)+(${above.join('|')})/`;
-    return {
-      files: folders.map((folder) => `${root}/${folder}/**/*.{js,jsx}`),
-      ignores: ['**/*.test.*'],
-      rules: {
-        'no-restricted-imports': [
-          'error',
-          { patterns: [{ regex, message: 'Imports only point down the layers.' }] },
-        ],
-      },
-    };
-  });
+const inside = (root, names) => names.map((name) => `${root}/${name}`);
+
+const layerZones = (root, layers) =>
+  layers.slice(1).map((names, index) => ({
+    target: inside(root, names),
+    from: inside(root, layers.slice(0, index + 1).flat()),
+    message: 'Imports only point down the layers.',
+  }));
+
+const TOOLING = ['scripts', 'e2e', 'bench', 'soak', 'server/test', 'rules/test', 'mobile/test'];
+const ZONES = [
+  ...layerZones('mobile/src', APP_LAYERS),
+  ...layerZones('server', SERVER_LAYERS),
+  { target: 'rules', from: ['server', 'mobile/src', ...TOOLING] },
+  { target: 'server', from: ['mobile/src', ...TOOLING] },
+  { target: 'mobile/src', from: ['server', ...TOOLING] },
+];
+// The demo fills its database through the tests' own fixtures.
+const NOT_SHIPPED = ['**/*.test.*', '*/test/**', 'server/scripts/demo/**'];
+
+const READING_THE_CLOCK = [
+  'MemberExpression[object.name="Date"][property.name="now"]',
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+].map((selector) => ({ selector, message: 'In the rules, `now` is an argument.' }));
 
 const WORDS = '/[A-Za-z\\u0600-\\u06ff]/';
 const SHOWN_PROPS =
@@ -77,6 +89,25 @@ export default defineConfig([
     ignores: ['**/*.test.*'],
     rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_TEXT] },
   },
-  ...enforceLayers('mobile/src', APP_LAYERS),
-  ...enforceLayers('server', SERVER_LAYERS),
+  {
+    files: ['{server,rules,mobile/src}/**/*.{js,jsx}'],
+    ignores: NOT_SHIPPED,
+    // The same object as Expo's configuration registers, or ESLint refuses the second.
+    plugins: imports.flatConfigs.recommended.plugins,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: ZONES }],
+    },
+  },
+  {
+    files: ['server/{controllers,models}/**/*.js'],
+    rules: { 'no-restricted-imports': ['error', 'express', 'socket.io'] },
+  },
+  {
+    files: ['rules/**/*.js'],
+    ignores: NOT_SHIPPED,
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-syntax': ['error', ...READING_THE_CLOCK],
+    },
+  },
 ]);

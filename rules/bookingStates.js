@@ -3,8 +3,8 @@ import { DAY, HOUR, MINUTE } from './durations.js';
 
 export const ANSWER_WITHIN = 2 * HOUR;
 export const ANSWER_BEFORE_START = HOUR;
-export const START_OPENS_BEFORE = 15 * MINUTE;
-export const CARE_NOTES_KEPT_FOR = DAY;
+const START_OPENS_BEFORE = 15 * MINUTE;
+const CARE_NOTES_KEPT_FOR = DAY;
 export const OVERDUE_FOR_OPERATOR_AFTER = DAY;
 export const BOOKING_LENGTH = { min: 15 * MINUTE, max: 7 * DAY };
 export const BOOKABLE_AHEAD = 365 * DAY;
@@ -33,7 +33,6 @@ export const TRANSITIONS = {
 
 export const BOOKING_STATUSES = ['requested', ...Object.values(TRANSITIONS).map(({ to }) => to)];
 export const HOLDING_STATUSES = ['accepted', 'active'];
-export const CLOSED_STATUSES = ['rejected', 'expired', 'completed', 'cancelled'];
 
 /** Preset reasons. Each is worded under `reasons` in the reader's language. */
 export const REASON_CODES = {

@@ -25,7 +25,7 @@ const rangesOf = (row, max) => z.array(row).max(max, { abort: true }).superRefin
 
 export const dayRangesInput = rangesOf(range, 24);
 
-export const exceptionInput = z
+const exceptionInput = z
   .object({
     date: localDate,
     closed: z.boolean().default(false),

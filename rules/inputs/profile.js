@@ -26,6 +26,12 @@ function isTimeZone(timeZone) {
   }
 }
 
+// Intl takes a name in any case, and each spelling would get its own entry in every cache of zones.
+const usualSpelling = (timeZone) =>
+  /^[A-Z][a-z]+([/_][A-Z][a-z]+)+$/.test(timeZone)
+    ? timeZone
+    : new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+
 export const newProfileInput = z.object({
   type: z.enum(PROVIDER_TYPES),
   displayName: personName,
@@ -33,7 +39,12 @@ export const newProfileInput = z.object({
   bio: optionalText(MAX_LENGTH.bio),
   languages: z.array(requiredText(MAX_LENGTH.name)).max(MAX_COUNT.languages),
   photoUrl: mediaPath.nullish(),
-  timeZone: z.string().trim().max(64).refine(isTimeZone, problem('time_zone')),
+  timeZone: z
+    .string()
+    .trim()
+    .max(64)
+    .refine(isTimeZone, problem('time_zone'))
+    .overwrite(usualSpelling),
   currency: z.string().trim().toUpperCase().refine(isCurrency, problem('currency')),
   weekStartsOn: z.int().min(1).max(7).optional(),
 });

@@ -41,6 +41,15 @@ test('a provider cannot set their own status, rating, wallet or capacity', async
   await refused(staff.patch(`/operator/providers/${provider.id}`, { status: 'approved' }), 409);
 });
 
+test('a time zone is stored in its usual spelling', async () => {
+  const provider = await draftProvider(server);
+  const stored = async (timeZone) => (await ok(provider.patch('/profile', { timeZone }))).timeZone;
+  assert.equal(await stored(' asia/RIYADH'), 'Asia/Riyadh');
+  for (const zone of ['Asia/Kolkata', 'America/Port-au-Prince', 'UTC']) {
+    assert.equal(await stored(zone), zone);
+  }
+});
+
 test('the operator sends a profile back with a note, then approves it, all on record', async () => {
   const provider = await pendingProvider(server);
   const parent = await parentWithChildren(server);

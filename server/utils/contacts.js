@@ -19,7 +19,7 @@ export function readPhone(typed) {
 }
 
 /** A typed e-mail address in lower case, or null. */
-export function readEmail(typed) {
+function readEmail(typed) {
   const address = tidyTyped(typed).toLowerCase();
   return email.safeParse(address).success ? address : null;
 }

@@ -36,8 +36,9 @@ async function officialBuild() {
   try {
     return await MongoBinary.getPath({ version: OFFICIAL_VERSION, downloadDir: CACHE });
   } catch (error) {
+    const [cause] = error.message.split(/, Details:|\n/);
     throw new StartupError(
-      `MongoDB could not be downloaded (${error.message.split('\n')[0]}): put mongod 8 on PATH or set MONGO_URL.`,
+      `MongoDB could not be downloaded (${cause}): put mongod 8 on PATH or set MONGO_URL.`,
     );
   }
 }

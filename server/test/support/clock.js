@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '#rules/durations';
 export { DAY, HOUR, MINUTE, SECOND };
 
 /** Monday 1 February 2027, 06:00 in Riyadh. */
-export const DEFAULT_START = '2027-02-01T06:00:00+03:00';
+const DEFAULT_START = '2027-02-01T06:00:00+03:00';
 
 /** `riyadh('2027-02-01 09:00')` is that local time as an ISO instant. */
 export const riyadh = (local) => new Date(`${local.replace(' ', 'T')}+03:00`).toISOString();

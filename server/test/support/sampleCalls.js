@@ -51,7 +51,7 @@ const theSettlement = (w) => ({ id: w.settlement.id });
  * of the route's first role unless `as` names another. `toStranger` is the status that another
  * account of that role gets for the same call: 404 wherever there is an `id`, and null to skip it.
  */
-export const SAMPLE_CALLS = {
+const SAMPLE_CALLS = {
   ...plain('/health', '/openapi.json', '/home', '/timeline', '/availability', '/profile'),
   ...plain('/bookings', '/qualifications', '/services', '/reviews', '/regions', '/conversations'),
   ...plain('/notifications', '/notifications/settings', '/notifications/reminders'),
