@@ -6,14 +6,22 @@ import { promisify } from 'node:util';
 
 import { processTitle } from './mongod.js';
 
+/** Its parent's pid and its command line. A slim Linux has no `ps`, and macOS no /proc. */
+async function describeProcess(pid) {
+  if (process.platform !== 'linux') {
+    return (await promisify(execFile)('ps', ['-ww', '-o', 'ppid=,args=', '-p', pid])).stdout;
+  }
+  const read = (name) => readFile(`/proc/${pid}/${name}`, 'utf8');
+  const [, parentPid] = (await read('status')).match(/^PPid:\s*(\d+)/m);
+  return `${parentPid} ${(await read('cmdline')).replaceAll('\0', ' ')}`;
+}
+
 /** The live mongod that holds `dbPath`, if any. The lock file's pid may be someone else's by now. */
 async function folderHolder(dbPath) {
   const pid = Number(await readFile(join(dbPath, 'mongod.lock'), 'utf8').catch(() => ''));
   if (!pid) return null;
-  const { stdout } = await promisify(execFile)('ps', ['-ww', '-o', 'ppid=,args=', '-p', pid]).catch(
-    () => ({ stdout: '' }),
-  );
-  const [, parentPid, command] = stdout.match(/^\s*(\d+) (mongod\[.*)/) ?? [];
+  const description = await describeProcess(pid).catch(() => '');
+  const [, parentPid, command] = description.match(/^\s*(\d+) (mongod\[.*)/) ?? [];
   if (!command?.includes(` --dbpath ${dbPath} --`)) return null;
   return { pid, orphaned: !command.startsWith(processTitle(parentPid)) };
 }
