@@ -23,6 +23,7 @@ import {
 const MEGABYTE = 2 ** 20;
 const FORM = { 'Content-Type': 'multipart/form-data; boundary=x' };
 const FILE_START = '--x\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n';
+const FORM_END = Buffer.from('\r\n--x--\r\n');
 // The heap's cap does not cover buffers, so the process also tells its peak size when asked.
 const TELL_PEAK = `process.on('SIGUSR2', () => console.log('Peak kB', process.resourceUsage().maxRSS))`;
 
@@ -97,6 +98,10 @@ test('an account has 50 uploads under way at most, and broken ones leave nothing
   await refused(postMedia(provider, await samplePhoto()), 429, 'too_fast');
   await upload(await signIn(server));
 
+  // Half break off in the middle, and half while they wait to be inspected.
+  const photo = await samplePhoto({ width: 3000, height: 3000 });
+  const whole = stalled.slice(25).map((call) => call.end(Buffer.concat([photo, FORM_END])));
+  await Promise.any(whole.map((call) => once(call, 'response')));
   for (const call of stalled) call.destroy();
   await spooled(0);
   await upload(provider);

@@ -12,7 +12,7 @@ import { Booking, BY_PARENT } from '../../models/Booking.js';
 import { Child } from '../../models/Child.js';
 import { Provider } from '../../models/Provider.js';
 import { fieldRefusal, requireRoom } from '../../utils/Refusal.js';
-import { lockAccount } from '../auth/accountLock.js';
+import { inTurn, lockAccount } from '../auth/accountLock.js';
 import { presentBooking } from '../bookings/present.js';
 import { findOwnBooking, utcDaysOf } from '../bookings/queries.js';
 import { waitingAt } from '../bookings/read.js';
@@ -73,7 +73,7 @@ export async function placeRequest(actor, input) {
     Booking.exists({ ...pair, status: [...HOLDING_STATUSES, 'completed'] }).hint(BY_PARENT),
   ]);
 
-  return withProvider(actor, providerId, async (unit, provider) => {
+  async function place(unit, provider) {
     await lockAccount(unit);
     const children = await findChildren(actor, input, unit.session);
     const { displayName, photoUrl } = await requireParent(actor, unit.session);
@@ -104,7 +104,8 @@ export async function placeRequest(actor, input) {
     openConversation(unit, booking);
     await announceBooking(unit, provider, booking);
     return presentBooking(booking, actor, unit.now);
-  });
+  }
+  return inTurn(actor, () => withProvider(actor, providerId, place));
 }
 
 export async function listFamilyBookings(actor, query) {

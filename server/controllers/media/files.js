@@ -17,8 +17,7 @@ async function checkAllowance({ _id, ownerId }) {
   throw new Refusal(409, 'too_many_uploads');
 }
 
-export async function storeUpload(actor, { file }) {
-  if (!file) throw fieldRefusal('file', 'file_missing');
+async function keepFile(actor, file) {
   const { path, ...facts } = await inspectUpload(file);
   // The row comes first, so that the purge finds the bytes of an upload that a crash cut short.
   const purgeAt = Date.now() + UNATTACHED.keptFor;
@@ -26,6 +25,15 @@ export async function storeUpload(actor, { file }) {
   await checkAllowance(media);
   await writeBytes(media.id, path);
   return { url: mediaUrlOf(media.id), kind: media.kind };
+}
+
+export async function storeUpload(actor, { file }) {
+  if (!file) throw fieldRefusal('file', 'file_missing');
+  return keepFile(actor, file).catch((error) => {
+    // The file goes when its sender hangs up, which is no fault of the server's.
+    const isGone = error.code === 'ENOENT' && error.path?.startsWith(file.path);
+    throw isGone ? fieldRefusal('file', 'file_missing') : error;
+  });
 }
 
 function mayRead(reader, { ownerId, uses, purgeAt }) {
