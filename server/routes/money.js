@@ -50,9 +50,13 @@ export const moneyRoutes = forRoles(
     },
     {
       on: 'GET /wallet/releases',
-      summary: 'List pending earnings, soonest first, and when the minimum will be reached',
+      summary:
+        'List pending earnings, soonest first, their sums by day, and when the minimum is reached',
       query: pageQuery,
-      reply: pageOf(replies.transactionReply, { minimumReachedAt: moment.nullable() }),
+      reply: pageOf(replies.transactionReply, {
+        days: z.array(replies.releaseDayReply),
+        minimumReachedAt: moment.nullable(),
+      }),
       run: listReleases,
     },
     {

@@ -19,6 +19,7 @@ import {
   operator,
   parentWithChildren,
   refused,
+  riyadh,
 } from './support/index.js';
 
 const server = await launchServer();
@@ -124,6 +125,19 @@ test('the schedule says when a balance will reach the minimum', async () => {
 
   await adjustBalance(provider, 1600);
   assert.equal((await schedule()).minimumReachedAt, items[0].releaseAt);
+});
+
+test('the schedule sums what is pending by local day, beyond its first page', async () => {
+  const provider = await approvedProvider(server);
+  const start = (time) => ({ ...oneChild, start: riyadh(`2027-09-${time}`) });
+  for (const time of ['01 09:00', '01 12:00', '01 23:30']) {
+    await completedBooking(parent, provider, start(time));
+  }
+  const { days } = await ok(provider.get('/wallet/releases?limit=1'));
+  assert.deepEqual(days, [
+    { date: '2027-09-04', amount: 6800, count: 2 },
+    { date: '2027-09-05', amount: 3400, count: 1 },
+  ]);
 });
 
 test('an adjustment needs a reason, tells the provider and locks the currency', async () => {

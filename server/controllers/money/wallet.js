@@ -1,4 +1,5 @@
 import { minimumSettlement } from '#rules/ledger';
+import { localDateOf } from '#rules/zones';
 import { Transaction } from '../../models/Transaction.js';
 import { presentPage, readPage } from '../support/paging.js';
 import { readProvider, readTogether } from '../support/transactions.js';
@@ -66,16 +67,28 @@ async function findMinimumReachedAt(id, now, session) {
   return null;
 }
 
+/** What each of the provider's next days will release. */
+async function sumReleasesByDay({ _id, timeZone }, now) {
+  const days = new Map();
+  for await (const { amount, releaseAt } of findHeld(_id, now)) {
+    const date = localDateOf(releaseAt, timeZone);
+    const sums = days.get(date) ?? { amount: 0, count: 0 };
+    days.set(date, { date, amount: sums.amount + amount, count: sums.count + 1 });
+  }
+  return [...days.values()];
+}
+
 export async function listReleases(actor, query) {
   const now = new Date();
   const order = { by: 'releaseAt', ascending: true };
   const [page, provider] = await Promise.all([
     readPage(Transaction, heldAt(actor.id, now), query, order),
-    readProvider(actor.id, WALLET_FIELDS),
+    readProvider(actor.id, { ...WALLET_FIELDS, timeZone: 1 }),
   ]);
   const isShort = provider.wallet.available < minimumSettlement(provider.currency);
   return {
     ...presentPage(page, (row) => presentTransaction(row, now)),
+    days: query.cursor ? [] : await sumReleasesByDay(provider, now),
     minimumReachedAt: isShort
       ? await readTogether((session) => findMinimumReachedAt(actor.id, now, session))
       : null,

@@ -12,6 +12,8 @@ export const walletReply = named('Wallet', {
   nextReleaseAt: moment.nullable(),
 });
 
+export const releaseDayReply = z.object({ date: day, amount: money, count });
+
 export const transactionReply = named('Transaction', {
   id,
   providerId: id,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useFromClock } from '../../hooks/useNow';
 import { useOnline } from '../../stores/connection';
 import { Button } from '../common/Button';
 import { Note } from '../common/Note';
@@ -12,11 +13,23 @@ function Shortfall({ wallet: { available, minimum }, reachedAt }) {
   const { t } = useTranslation();
   const format = useFormat();
   const amounts = { missing: format.money(minimum - available), minimum: format.money(minimum) };
-  const message = reachedAt
-    ? t('wallet.reachedAt', { ...amounts, when: format.moment(reachedAt) })
-    : t('wallet.minimum', amounts);
+  const when = useFromClock((now) => reachedAt && format.dayTime(reachedAt, now));
+  if (when) {
+    return (
+      <Note
+        tint="navy"
+        icon="progress-clock"
+        title={t('wallet.reachedAt', { when })}
+        message={t('wallet.reachedBy', amounts)}
+      />
+    );
+  }
   return (
-    <Note icon="progress-clock" title={t('wallet.missing', amounts)} message={message}>
+    <Note
+      icon="progress-clock"
+      title={t('wallet.missing', amounts)}
+      message={t('wallet.minimum', amounts)}
+    >
       <View
         aria-hidden
         className="h-2 flex-row overflow-hidden rounded-full border border-amber-line bg-white"

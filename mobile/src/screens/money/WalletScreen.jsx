@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/common/Button';
 import { MenuRow } from '../../components/common/MenuRow';
 import { PagedList } from '../../components/common/PagedList';
 import { QueryState } from '../../components/common/QueryState';
 import { Screen } from '../../components/common/Screen';
 import { SectionTitle } from '../../components/common/SectionTitle';
 import { BankAccountSheet } from '../../components/money/BankAccountSheet';
-import { ReleaseRow } from '../../components/money/ReleaseRow';
+import { ReleaseSchedule } from '../../components/money/ReleaseSchedule';
 import { SettlementRow } from '../../components/money/SettlementRow';
 import { SettlementSheet } from '../../components/money/SettlementSheet';
 import { StatementButton } from '../../components/money/StatementButton';
@@ -18,8 +17,6 @@ import { WithdrawPanel } from '../../components/money/WithdrawPanel';
 import { useBankAccounts, useReleases, useSettlements, useWallet } from '../../hooks/useMoney';
 import { refreshMoney } from '../../hooks/useMoneyLive';
 import { itemsOf } from '../../hooks/usePagedQuery';
-
-const RELEASES_SHOWN = 3;
 
 export default function WalletScreen({ navigation }) {
   const { t } = useTranslation();
@@ -30,7 +27,7 @@ export default function WalletScreen({ navigation }) {
   const [asking, setAsking] = useState(false);
 
   const accounts = bank.query.data;
-  const upcoming = itemsOf(releases.data);
+  const schedule = releases.data?.pages[0];
   const [latest] = itemsOf(settlements.data);
   const close = () => setAsking(false);
   function showRequested({ id }) {
@@ -49,7 +46,7 @@ export default function WalletScreen({ navigation }) {
                 <WithdrawPanel
                   wallet={balances}
                   latest={latest}
-                  minimumReachedAt={releases.data?.pages[0].minimumReachedAt}
+                  minimumReachedAt={schedule?.minimumReachedAt}
                   onPress={() => setAsking(true)}
                 />
               )}
@@ -57,23 +54,7 @@ export default function WalletScreen({ navigation }) {
           </>
         )}
       </QueryState>
-      {upcoming.length > 0 && (
-        <View className="gap-2">
-          <SectionTitle title={t('wallet.releases')}>
-            {upcoming.length > RELEASES_SHOWN && (
-              <Button
-                compact
-                variant="link"
-                label={t('transactions.seeAll')}
-                onPress={() => navigation.navigate('Releases')}
-              />
-            )}
-          </SectionTitle>
-          {upcoming.slice(0, RELEASES_SHOWN).map((row) => (
-            <ReleaseRow key={row.id} row={row} />
-          ))}
-        </View>
-      )}
+      {schedule && <ReleaseSchedule schedule={schedule} />}
       <View className="gap-2">
         <MenuRow
           icon="bank-outline"
