@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 
 import fc from 'fast-check';
 
@@ -8,12 +8,11 @@ import {
   approvedProvider,
   bannerOf,
   button,
-  caughtUp,
   eventually,
-  launchApp,
+  launchWithFamilies,
   MINUTE,
   ok,
-  parentWithChildren,
+  openLive,
   recordSystemAlerts,
   requestBooking,
   screenshot,
@@ -21,14 +20,10 @@ import {
   tapSocket,
 } from './support/index.js';
 
-const app = await launchApp();
-after(app.stop);
-const { server } = app;
-const parent = await parentWithChildren(server, 1, { displayName: 'Reem' });
+const { app, server, reem: parent } = await launchWithFamilies();
 
 async function openTapped(t, options) {
-  const page = await app.open(t, options);
-  await caughtUp(page);
+  const page = await openLive(app, t, options);
   const line = await tapSocket(page);
   await page.reload();
   await eventually(() => line.connections > 0);
@@ -66,7 +61,7 @@ test('away through a restart and an expired token: one refresh, each item once',
   await button(page, 'Dismiss').click();
 
   await eventually(() => line.connections > 1);
-  await Promise.all([caughtUp(page), reconnect(line)]);
+  await Promise.all([page.waitForResponse('**/notifications/seen'), reconnect(line)]);
   // A banner that this reconnect had raised would have taken the next one in.
   await requestBooking(parent, provider);
   await bannerOf(page, 'New request from Reem').waitFor();

@@ -12,12 +12,12 @@ import {
   bannerOf,
   becomesDisabled,
   button,
-  caughtUp,
   completedBooking,
   decideSettlement,
   fundedProvider,
   launchApp,
   ok,
+  openLive,
   parentWithChildren,
   riyadh,
   screenshot,
@@ -82,7 +82,7 @@ test('acceptance check 8: earnings release', async (t) => {
   await page.goto('wallet');
   await figure(page, /^Pending SAR.221\.00/).waitFor();
   await figure(page, /^Available SAR.0\.00/).waitFor();
-  await page.getByText(/You will have it/).waitFor();
+  await page.getByText(/You can withdraw/).waitFor();
   await screenshot(page, 'wallet-pending');
 
   await server.clock.freeze(releaseAt);
@@ -142,8 +142,7 @@ test('a lost reply makes no second settlement', async (t) => {
 test('a rejection’s notification opens the settlement with its note', async (t) => {
   const provider = await fundedProvider(server, 20000);
   const settlement = await ok(askSettlement(provider, 8000));
-  const page = await app.open(t, { as: provider });
-  await caughtUp(page);
+  const page = await openLive(app, t, { as: provider });
   await ok(decideSettlement(server, settlement, { status: 'rejected', note: 'Wrong holder' }));
   await bannerOf(page, 'Settlement rejected').click();
   await page.getByText('Wrong holder').waitFor();

@@ -3,8 +3,15 @@ export const bannerOf = (page, text) =>
     .getByRole('alert')
     .filter({ has: page.getByRole('button', { name: /^(Dismiss|إخفاء)$/ }), hasText: text });
 
-/** Resolves once the app has caught up and told the server what it has shown. */
-export const caughtUp = (page) => page.waitForResponse('**/notifications/seen');
+/** Opens the app, and waits until it has caught up and told the server what it has shown. */
+export async function openLive(app, t, options) {
+  const page = await app.open(t, options);
+  // The page's own record, since the call may be over before anything here could listen for it.
+  await page.waitForFunction(() =>
+    performance.getEntriesByType('resource').some(({ name }) => name.endsWith('/seen')),
+  );
+  return page;
+}
 
 /** Headless tabs are always visible, so the page is told otherwise. */
 export const setVisibility = (page, state) =>

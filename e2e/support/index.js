@@ -6,3 +6,4 @@ export * from './files.js';
 export * from './bookings.js';
 export * from './alerts.js';
 export * from './scripts.js';
+export * from './families.js';

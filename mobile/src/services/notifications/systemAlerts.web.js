@@ -9,9 +9,13 @@ const workers = !__DEV__ && window.Notification ? navigator.serviceWorker : unde
 
 let stopTimers = () => {};
 
+// Chromium forgets a notification that is being raised while the list of them is read.
+let lastTurn = Promise.resolve();
+const inTurn = (work) => (lastTurn = lastTurn.then(work, work));
+
 async function show(notice) {
   const registration = await workers.ready;
-  await registration.showNotification(notice.title, {
+  const options = {
     body: notice.body,
     // Another tab's copy is replaced rather than doubled.
     tag: notice.id,
@@ -19,7 +23,8 @@ async function show(notice) {
     dir: directionOf(i18n.language),
     data: tapDataOf(notice),
     actions: isAnswerable(notice) ? answerButtons() : [],
-  });
+  };
+  await inTurn(() => registration.showNotification(notice.title, options));
 }
 
 /** The browser's notifications. A page cannot open the browser's settings. */
@@ -40,7 +45,7 @@ export const systemAlerts = {
 
   async dismiss(matches) {
     const registration = await workers?.getRegistration('/app/');
-    const shown = (await registration?.getNotifications()) ?? [];
+    const shown = (await inTurn(() => registration?.getNotifications())) ?? [];
     for (const notification of shown) if (await matches(notification.data)) notification.close();
   },
 

@@ -7,4 +7,4 @@ export const tapDataOf = ({ id, seq, kind, refId, textKey }) => ({ id, seq, kind
 export const isAnswerable = ({ kind, refId }) => kind === 'request' && Boolean(refId);
 
 export const answerButtons = () =>
-  ['accept', 'reject'].map((action) => ({ action, title: i18n.t(`notifications.${action}`) }));
+  ['accept', 'reject'].map((action) => ({ action, title: i18n.t(`bookings.action.${action}`) }));
