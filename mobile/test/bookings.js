@@ -1,3 +1,5 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { useClockStore } from '../src/stores/clock';
 
 /** Puts the server's clock at an instant, from which it runs on. */
@@ -50,3 +52,18 @@ export const requestWith = (fields) => ({
   acceptance: FITS,
   ...fields,
 });
+
+/** The last button of that name, which is a sheet's if one is open, once it takes taps. */
+export async function readyButton(name) {
+  const find = () => screen.getAllByRole('button', { name }).at(-1);
+  await waitFor(() => {
+    expect(find()).toBeEnabled();
+    expect(screen.UNSAFE_queryAllByProps({ pointerEvents: 'none' }).length).toBe(0);
+  });
+  return find();
+}
+
+export async function tap(name) {
+  const control = await readyButton(name);
+  await act(async () => void fireEvent.press(control));
+}

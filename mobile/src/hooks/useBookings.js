@@ -40,3 +40,16 @@ export function useBooking(id) {
 
 export const useTimeline = (date, days = 1) =>
   useQuery({ queryKey: ['timeline', date, days], queryFn: () => readTimeline(date, days) });
+
+/** The accepted and the active bookings, as far as they are loaded. */
+export function useHeldBookings() {
+  const upcoming = itemsOf(useBookingList({ segment: 'upcoming' }).data);
+  const active = itemsOf(useBookingList({ segment: 'active' }).data);
+  const byId = new Map([...upcoming, ...active].map((booking) => [booking.id, booking]));
+  return {
+    upcoming,
+    active,
+    /** Adds the children, whom an outline only counts. */
+    withChildren: (outline) => ({ ...outline, children: byId.get(outline.id)?.children }),
+  };
+}

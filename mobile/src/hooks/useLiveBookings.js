@@ -1,5 +1,5 @@
 import { noteBookingChange, refreshBookings } from '../api/bookingCache';
-import { useBookingList } from './useBookings';
+import { useHeldBookings } from './useBookings';
 import { useSocketEvent } from './useSocketEvent';
 
 /** Keeps lists and verdicts in step with other phones, parents and the operator. */
@@ -8,6 +8,5 @@ export function useLiveBookings() {
   useSocketEvent('profile:changed', refreshBookings);
 
   // Always synced, so that the day's bookings open in a home with no signal.
-  useBookingList({ segment: 'upcoming' });
-  useBookingList({ segment: 'active' });
+  useHeldBookings();
 }

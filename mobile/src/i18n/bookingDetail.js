@@ -5,6 +5,7 @@ export default {
       date: 'Date',
       time: 'Time',
       length: 'Length',
+      reference: 'Reference',
       closedAt: 'You are closed {{times}}',
       fullAt: 'No place is free {{times}}',
       openHours: 'Open these hours on this date',
@@ -16,9 +17,8 @@ export default {
         allergies: 'Allergies',
         noAllergies: 'The parent listed no allergies',
         medical: 'Medical notes',
-        emergency: 'Emergency contact',
+        emergency: 'Call the emergency contact',
         noEmergency: 'The parent gave no emergency number',
-        call: 'Call emergency contact {{name}}, {{phone}}',
         cannotCall: 'This device cannot make calls. Dial the number on a phone.',
         until: 'Medical and emergency details will be hidden: {{until}}',
         hidden: {
@@ -51,6 +51,10 @@ export default {
         captured: 'The parent’s payment is captured',
         refunded: 'Refunded to the parent. You earn nothing from it',
       },
+      release: {
+        pending: 'Available to withdraw: {{when}}',
+        available: 'Released to your wallet: {{when}}',
+      },
       history: 'History',
       by: {
         parent: 'by the parent',
@@ -65,6 +69,7 @@ export default {
       date: 'التاريخ',
       time: 'الوقت',
       length: 'المدة',
+      reference: 'رقم الحجز',
       closedAt: 'أنت غير متاح في: {{times}}',
       fullAt: 'لا مكان شاغر في: {{times}}',
       openHours: 'افتح هذه الساعات في هذا التاريخ',
@@ -76,9 +81,8 @@ export default {
         allergies: 'الحساسية',
         noAllergies: 'لم يذكر وليّ الأمر أي حساسية',
         medical: 'ملاحظات طبية',
-        emergency: 'جهة اتصال للطوارئ',
+        emergency: 'اتصل بجهة الطوارئ',
         noEmergency: 'لم يذكر وليّ الأمر رقمًا للطوارئ',
-        call: 'اتصال بجهة الطوارئ {{name}}، {{phone}}',
         cannotCall: 'لا يمكن الاتصال من هذا الجهاز. اطلب الرقم من هاتف.',
         until: 'تُخفى البيانات الطبية وبيانات الطوارئ: {{until}}',
         hidden: {
@@ -107,6 +111,7 @@ export default {
         captured: 'تم تحصيل الدفع من وليّ الأمر',
         refunded: 'رُدّ المبلغ إلى وليّ الأمر، ولا أرباح من هذا الحجز',
       },
+      release: { pending: 'يُتاح للسحب: {{when}}', available: 'أُتيح في محفظتك: {{when}}' },
       history: 'السجل',
       by: {
         parent: 'من وليّ الأمر',

@@ -1,5 +1,4 @@
 import { transitionRefusal } from '@childcare/rules/bookingStates';
-import { occupancySteps, peakOf } from '@childcare/rules/capacity';
 import { DAY } from '@childcare/rules/durations';
 
 /** A span with its instants as numbers, which the shared rules compare. */
@@ -40,13 +39,8 @@ export const cautionsOf = (acceptance) =>
       ].filter(Boolean)
     : [];
 
-/** At most this many children are in care at once if all of `requests` that fit are accepted. */
-export function mostChildrenWith(requests) {
-  const fitting = requests.filter(({ acceptance }) => acceptance?.ok);
-  const spans = fitting.map((request) => inMilliseconds(outlineOf(request)));
-  const peaks = fitting.map(({ acceptance }, index) => {
-    const alreadyInCare = acceptance.peakChildren - spans[index].childCount;
-    return alreadyInCare + peakOf(occupancySteps(spans, spans[index]), 'children');
-  });
-  return Math.max(0, ...peaks);
-}
+/** What a provider quotes to a parent or to support. The id in a statement ends with it. */
+export const referenceOf = (bookingId) => bookingId.slice(-6).toUpperCase();
+
+export const childrenIn = (bookings) =>
+  bookings.reduce((sum, { children }) => sum + children.length, 0);

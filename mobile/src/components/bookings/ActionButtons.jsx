@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ACTION_LOOKS } from '../../config/bookingLooks';
 import { useFromClock } from '../../hooks/useNow';
 import { useOnline } from '../../stores/connection';
 import { canTake } from '../../utils/bookings';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 
-function TransitionButton({ action, bookings, actions, compact }) {
+export function TransitionButton({ action, bookings, actions, compact }) {
   const { t } = useTranslation();
   const online = useOnline();
   const allowed = useFromClock((now) => bookings.some((booking) => canTake(booking, action, now)));
@@ -16,7 +16,6 @@ function TransitionButton({ action, bookings, actions, compact }) {
     <Button
       {...ACTION_LOOKS[action]}
       compact={compact}
-      className="flex-1"
       label={t(`bookings.action.${action}`)}
       busy={pending === action}
       disabled={!online || !allowed || (Boolean(pending) && pending !== action)}
@@ -28,12 +27,12 @@ function TransitionButton({ action, bookings, actions, compact }) {
 /** Equal buttons for the `offered` actions on `bookings`. Until `settled` they take no taps. */
 export function ActionButtons({ offered, settled = true, ...button }) {
   return (
-    <View className="flex-row gap-3" pointerEvents={settled ? 'auto' : 'none'}>
+    <ButtonRow pointerEvents={settled ? 'auto' : 'none'}>
       {Object.keys(ACTION_LOOKS)
         .filter((action) => offered.includes(action))
         .map((action) => (
           <TransitionButton key={action} action={action} {...button} />
         ))}
-    </View>
+    </ButtonRow>
   );
 }

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useFromClock } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
-import { endsAfter, mostChildrenWith } from '../../utils/bookings';
+import { endsAfter } from '../../utils/bookings';
+import { fitTogether } from '../../utils/severalBookings';
+import { Button } from '../common/Button';
 import { Note } from '../common/Note';
 import { Cautions, CrowdingNote } from './Cautions';
 import { NamedBookings } from './NamedBookings';
@@ -46,10 +48,29 @@ function EarlySheet({ step, actions }) {
   );
 }
 
+/** Warns of more children than places, and offers to keep only the requests that have room. */
+function Crowding({ requests, onNarrow }) {
+  const { t } = useTranslation();
+  const { capacity } = useProfile().data;
+  const { mostChildren } = fitTogether(requests, {});
+  if (mostChildren <= capacity) return null;
+  const within = fitTogether(requests, { bookings: capacity, children: capacity }).requests;
+  return (
+    <CrowdingNote childCount={mostChildren}>
+      {within.length > 0 && (
+        <Button
+          compact
+          variant="secondary"
+          label={t('bookings.caution.narrow', { number: within.length })}
+          onPress={() => onNarrow(within)}
+        />
+      )}
+    </CrowdingNote>
+  );
+}
+
 function ManySheet({ step: { action, bookings }, actions }) {
   const { t } = useTranslation();
-  const { data: provider } = useProfile();
-  const childCount = action === 'accept' ? mostChildrenWith(bookings) : 0;
   const unfinished = useFromClock((now) => bookings.filter((one) => endsAfter(one, now)).length);
   return (
     <QuestionSheet
@@ -57,7 +78,7 @@ function ManySheet({ step: { action, bookings }, actions }) {
       title={t(`bookings.ask.${action}`, { count: bookings.length })}
       confirmLabel={t(`bookings.action.${action}`)}
     >
-      {childCount > provider.capacity && <CrowdingNote childCount={childCount} />}
+      {action === 'accept' && <Crowding requests={bookings} onNarrow={actions.narrow} />}
       {action === 'complete' && unfinished > 0 && (
         <Note
           icon="clock-alert-outline"
@@ -69,7 +90,7 @@ function ManySheet({ step: { action, bookings }, actions }) {
   );
 }
 
-function BlockedSheet({ step: { bookings }, actions }) {
+function BlockedSheet({ step: { bookings, doneCount }, actions }) {
   const { t } = useTranslation();
   const count = bookings.length;
   return (
@@ -77,7 +98,7 @@ function BlockedSheet({ step: { bookings }, actions }) {
       destructive
       actions={actions}
       reason={SLOT_TAKEN}
-      title={t('bookings.done.accept', { count: 1 })}
+      title={t('bookings.done.accept', { count: doneCount })}
       message={t('bookings.blocked', { count, reason: t(`reasons.${SLOT_TAKEN.reasonCode}`) })}
       confirmLabel={t('bookings.confirm.reject', { count })}
     >

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { findListedBooking } from '../../api/bookingCache';
 import { useProfile } from '../../hooks/useProfile';
 import { cautionsOf } from '../../utils/bookings';
 import { Note } from '../common/Note';
 import { NamedBookings } from './NamedBookings';
 
-export function CrowdingNote({ childCount }) {
+export function CrowdingNote({ childCount, children }) {
   const { t } = useTranslation();
   const { data: provider } = useProfile();
   return (
@@ -13,7 +14,9 @@ export function CrowdingNote({ childCount }) {
       icon="account-group-outline"
       title={t('bookings.caution.childrenTitle')}
       message={t('bookings.caution.children', { number: childCount, capacity: provider.capacity })}
-    />
+    >
+      {children}
+    </Note>
   );
 }
 
@@ -29,7 +32,10 @@ export function Cautions({ acceptance, linked }) {
           icon="layers-outline"
           title={t('bookings.caution.blocks', { count: acceptance.wouldBlock.length })}
         >
-          <NamedBookings bookings={acceptance.wouldBlock} linked={linked} />
+          <NamedBookings
+            bookings={acceptance.wouldBlock.map((rival) => findListedBooking(rival.id) ?? rival)}
+            linked={linked}
+          />
         </Note>
       )}
       {cautions.includes('gap') && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { showToast } from '../../stores/toast';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -13,12 +14,12 @@ import { Text } from '../common/Text';
 
 function EmergencyCall({ name, phone }) {
   const { t } = useTranslation();
+  const large = useLargeText();
   const call = () =>
     openURL(`tel:${phone}`).catch(() => showToast(t('bookings.care.cannotCall'), 'error'));
   return (
     <Pressable
       role="button"
-      aria-label={t('bookings.care.call', { name, phone })}
       onPress={call}
       className="min-h-control flex-row items-center gap-3 rounded-control border border-navy-line bg-navy-tint px-4 py-2 active:opacity-70"
     >
@@ -29,9 +30,11 @@ function EmergencyCall({ name, phone }) {
         {name ? <Text variant="strong">{name}</Text> : null}
         <Text ltr>{phone}</Text>
       </View>
-      <View className="h-touch w-touch items-center justify-center rounded-full bg-navy">
-        <Icon name="phone" color="white" />
-      </View>
+      {!large && (
+        <View className="h-touch w-touch items-center justify-center rounded-full bg-navy">
+          <Icon name="phone" color="white" />
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -68,10 +71,12 @@ export function ChildName({ child }) {
   return (
     <View className="flex-row items-center gap-3">
       <IconChip icon="baby-face-outline" size={40} />
-      <Text variant="lead" className="flex-1">
-        {child.name}
-      </Text>
-      <Text color="muted">{format.age(child.ageMonths)}</Text>
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="lead" className="max-w-full">
+          {child.name}
+        </Text>
+        <Text color="muted">{format.age(child.ageMonths)}</Text>
+      </View>
     </View>
   );
 }

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { STATUS_LOOKS } from '../../config/bookingLooks';
-import { useTimeline } from '../../hooks/useBookings';
+import { useHeldBookings, useTimeline } from '../../hooks/useBookings';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
+import { useSettled } from '../../hooks/useSettled';
 import { classes } from '../../utils/classes';
 import { axisAround } from '../../utils/timeAxis';
 import { Card } from '../common/Card';
@@ -50,7 +51,7 @@ function DaySummary({ axis, timeline }) {
 }
 
 /** One day. Each booking has a line of its own under a shared axis, however many overlap. */
-export function DayCalendar() {
+export function DayCalendar({ actions }) {
   const { t } = useTranslation();
   const today = useFormat().dayKey(useNow(MINUTE));
   const [picked, setPicked] = useState(null);
@@ -58,11 +59,14 @@ export function DayCalendar() {
   const query = useTimeline(date);
   const timeline = query.data;
   const axis = timeline && axisAround(timeline, [...timeline.open, ...timeline.bookings]);
+  const { withChildren } = useHeldBookings();
+  const bookings = timeline?.bookings.map(withChildren) ?? [];
+  const settled = useSettled(bookings.map(({ id, status }) => id + status).join());
 
   return (
     <PagedList
       query={query}
-      items={timeline?.bookings ?? []}
+      items={bookings}
       gap={8}
       header={
         <>
@@ -72,7 +76,7 @@ export function DayCalendar() {
       }
       empty={{ icon: 'calendar-blank-outline', message: t('bookings.empty.day') }}
       renderItem={(booking) => (
-        <BookingRow booking={booking}>
+        <BookingRow booking={booking} under={date} actions={actions} settled={settled}>
           <View className="mx-3 h-1.5 rounded-full bg-page">
             <TimeBar
               axis={axis}

@@ -21,7 +21,12 @@ export function HistoryCard({ history }) {
       <Card role="list" aria-label={t('bookings.history')} padding="tight" className="gap-3">
         {history.map(({ status, at, by, reason }) => (
           <View key={status} role="listitem" className="flex-row gap-3">
-            <IconChip icon={STATUS_LOOKS[status].icon} tint={STATUS_LOOKS[status].tint} size={40} />
+            <IconChip
+              always
+              icon={STATUS_LOOKS[status].icon}
+              tint={STATUS_LOOKS[status].tint}
+              size={40}
+            />
             <View className="flex-1">
               <Text variant="strong">{t(`bookings.status.${status}`)}</Text>
               <Text variant="small" color="muted">

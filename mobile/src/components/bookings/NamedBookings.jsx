@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useFormat } from '../../hooks/useFormat';
 import { useSpanText } from '../../hooks/useSpanText';
 import { outlineOf } from '../../utils/bookings';
 import { joinFacts } from '../../utils/joinFacts';
@@ -15,13 +16,16 @@ const BOX = 'flex-row items-center gap-2 rounded-box border border-line bg-white
 
 export function NamedBooking({ booking, linked, remark, children }) {
   const { day, hours, ending } = useSpanText(booking);
+  const { money } = useFormat();
+  // What each would pay helps to choose between requests.
+  const total = booking.status === 'requested' && money(booking.total);
   const words = (
     <View className="flex-1">
       <Text variant="strong" numberOfLines={1}>
         {outlineOf(booking).parentName}
       </Text>
       <Text variant="small" color="muted">
-        {joinFacts(day, hours, ending)}
+        {joinFacts(day, hours, ending, total)}
       </Text>
       {remark ? (
         <Text variant="label" color="red">

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { DECISIONS } from '../../config/bookingLooks';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useSpanText } from '../../hooks/useSpanText';
 import { breakable } from '../../utils/breakable';
 import { Avatar } from '../common/Avatar';
@@ -22,11 +23,13 @@ export function RequestCard({ request, actions, selection, settled }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
+  const stacked = useLargeText();
   const { day, hours, ending } = useSpanText(request);
   const { id, parent, children, addOns, returning } = request;
   const childNames = children.map(({ name, ageMonths }) =>
     t('bookings.childWithAge', { name, age: format.age(ageMonths) }),
   );
+  const countdown = <Countdown until={request.expiresAt} />;
 
   return (
     <Card role="article" aria-label={parent.displayName} padding="tight" className="gap-3">
@@ -37,15 +40,16 @@ export function RequestCard({ request, actions, selection, settled }) {
             <Avatar name={parent.displayName} url={parent.photoUrl} size={40} />
           )}
           <View className="flex-1">
-            <Text variant="lead" numberOfLines={1}>
+            <Text variant="lead" numberOfLines={stacked ? 2 : 1}>
               {parent.displayName}
             </Text>
             <Text variant="small" color={returning ? 'violet' : 'muted'}>
               {t(returning ? 'bookings.returning' : 'bookings.newFamily')}
             </Text>
           </View>
-          <Countdown until={request.expiresAt} />
+          {!stacked && countdown}
         </View>
+        {stacked && <View className="items-start">{countdown}</View>}
         <View className="flex-row flex-wrap gap-2">
           <FactBox
             className="grow"
@@ -57,7 +61,9 @@ export function RequestCard({ request, actions, selection, settled }) {
             className="grow-[3] basis-28"
             label={t('bookings.total')}
             value={breakable(format.money(request.total))}
-            detail={t('bookings.youKeepAmount', { amount: format.money(request.providerNet) })}
+            detail={t('bookings.youKeepAmount', {
+              amount: breakable(format.money(request.providerNet)),
+            })}
           />
         </View>
         <View className="gap-1">

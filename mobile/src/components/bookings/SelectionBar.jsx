@@ -1,11 +1,10 @@
-import { MAX_COUNT } from '@childcare/rules/limits';
+import { MINUTE } from '@childcare/rules/durations';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFromClock } from '../../hooks/useNow';
+import { useNow } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
-import { serverNow } from '../../stores/clock';
-import { canTake } from '../../utils/bookings';
+import { shortcutFor } from '../../utils/severalBookings';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -28,14 +27,11 @@ export function SelectButton({ selection, bookings }) {
   );
 }
 
-/** Acts on the selection. Its shortcut picks all that the first `offered` action is open to. */
+/** Acts on the selection. Its shortcut picks all that are ready for the first `offered` action. */
 export function SelectionBar({ selection, bookings, offered, actions }) {
   const { t } = useTranslation();
-  const readyAt = (now) =>
-    bookings
-      .filter((booking) => canTake(booking, offered[0], now))
-      .slice(0, MAX_COUNT.bookingsAtOnce);
-  const readyCount = useFromClock((now) => readyAt(now).length);
+  const { capacity } = useProfile().data;
+  const { name, picked } = shortcutFor(offered[0], bookings, { capacity, now: useNow(MINUTE) });
   return (
     <>
       <View className="-my-1 flex-row items-center gap-2">
@@ -46,9 +42,9 @@ export function SelectionBar({ selection, bookings, offered, actions }) {
           compact
           variant="link"
           className="shrink"
-          disabled={readyCount === 0}
-          label={t(`bookings.selectAll.${offered[0]}`, { number: readyCount })}
-          onPress={() => selection.choose(readyAt(serverNow()))}
+          disabled={picked.length === 0}
+          label={t(`bookings.selectAll.${name}`, { number: picked.length })}
+          onPress={() => selection.choose(picked)}
         />
       </View>
       <ActionButtons offered={offered} bookings={selection.chosen} actions={actions} />

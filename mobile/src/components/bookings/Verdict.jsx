@@ -45,8 +45,9 @@ function Refused({ request }) {
   const spansDays = nightsOf(request, format) > 0;
   const spans = closed ?? full ?? [];
   const withDay = (time) => `${format.date(time, 'shortWeekday')} ${format.time(time)}`;
-  const onOwnLine = ({ start, end }) =>
-    `\n${format.clockRange({ start: withDay(start), end: withDay(end) })}`;
+  const endOf = (span) => (nightsOf(span, format) > 0 ? withDay : format.time)(span.end);
+  const onOwnLine = (span) =>
+    `\n${format.clockRange({ start: withDay(span.start), end: endOf(span) })}`;
   const times = spansDays
     ? spans.map(onOwnLine).join('')
     : format.list(spans.map(({ start, end }) => format.timeRange(start, end)));

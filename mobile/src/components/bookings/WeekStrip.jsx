@@ -2,23 +2,29 @@ import { datesBetween, shiftDate, weekdayOf } from '@childcare/rules/localDates'
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useTimeline } from '../../hooks/useBookings';
 import { useFormat } from '../../hooks/useFormat';
 import { useProfile } from '../../hooks/useProfile';
 import { classes } from '../../utils/classes';
+import { joinFacts } from '../../utils/joinFacts';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
-function DayButton({ date, chosen, isToday, onPress }) {
+function DayButton({ date, count, chosen, isToday, onPress }) {
+  const { t } = useTranslation();
   const format = useFormat();
   return (
     <Pressable
       role="radio"
       aria-checked={chosen}
-      aria-label={format.date(date, 'longDay')}
+      aria-label={joinFacts(
+        format.date(date, 'longDay'),
+        count > 0 && t('earnings.bookings', { count }),
+      )}
       onPress={onPress}
       className={classes(
-        'min-h-control flex-1 items-center justify-center rounded-box border active:opacity-70',
+        'min-h-control flex-1 items-center gap-0.5 rounded-box border py-1 active:opacity-70',
         chosen ? 'bg-navy' : 'bg-transparent',
         isToday ? 'border-orange' : 'border-transparent',
       )}
@@ -29,6 +35,11 @@ function DayButton({ date, chosen, isToday, onPress }) {
       <Text variant="strong" color={chosen ? 'white' : 'ink'} align="center">
         {Number(date.slice(8))}
       </Text>
+      <View className={classes('min-w-5 rounded-full px-1', count > 0 && 'bg-orange')}>
+        <Text variant="caption" align="center" maxFontSizeMultiplier={1.2}>
+          {count > 0 ? count : '\u00a0'}
+        </Text>
+      </View>
     </Pressable>
   );
 }
@@ -38,6 +49,10 @@ export function WeekStrip({ date, today, onChange }) {
   const format = useFormat();
   const { data: provider } = useProfile();
   const first = shiftDate(date, -((weekdayOf(date) - provider.weekStartsOn + 7) % 7));
+  const booked = useTimeline(first, 7).data?.bookings.filter(
+    ({ status }) => status !== 'requested',
+  );
+  const startDays = booked?.map(({ start }) => format.dayKey(start)) ?? [];
   return (
     <View className="gap-1">
       <View className="flex-row items-center">
@@ -74,6 +89,7 @@ export function WeekStrip({ date, today, onChange }) {
           <DayButton
             key={day}
             date={day}
+            count={startDays.filter((startDay) => startDay === day).length}
             chosen={day === date}
             isToday={day === today}
             onPress={() => onChange(day)}

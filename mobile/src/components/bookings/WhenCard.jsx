@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useTimeline } from '../../hooks/useBookings';
 import { useFormat } from '../../hooks/useFormat';
 import { useSpanText } from '../../hooks/useSpanText';
-import { nightsOf } from '../../utils/bookings';
+import { nightsOf, referenceOf } from '../../utils/bookings';
 import { joinFacts } from '../../utils/joinFacts';
 import { axisAround } from '../../utils/timeAxis';
 import { Card } from '../common/Card';
@@ -49,6 +49,7 @@ export function WhenCard({ booking }) {
         label={t('bookings.length')}
         value={format.duration(booking.minutes)}
       />
+      <DetailRow icon="pound" label={t('bookings.reference')} value={referenceOf(booking.id)} />
       {booking.status === 'requested' && (
         <>
           <DetailRow icon="cash" label={t('bookings.total')} value={format.money(booking.total)} />

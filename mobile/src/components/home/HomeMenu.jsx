@@ -21,15 +21,18 @@ export function HomeMenu() {
   return (
     <View className="gap-2">
       <SectionTitle title={t('home.business')} />
-      {Object.entries(ICONS).map(([screen, icon]) => (
-        <MenuRow
-          key={screen}
-          icon={icon}
-          label={t(`home.menu.${screen}.label`)}
-          detail={t(`home.menu.${screen}.detail`)}
-          onPress={() => navigation.navigate(screen)}
-        />
-      ))}
+      <View className="gap-2 sm:flex-row sm:flex-wrap">
+        {Object.entries(ICONS).map(([screen, icon]) => (
+          <View key={screen} className="sm:grow sm:basis-[40%]">
+            <MenuRow
+              icon={icon}
+              label={t(`home.menu.${screen}.label`)}
+              detail={t(`home.menu.${screen}.detail`)}
+              onPress={() => navigation.navigate(screen)}
+            />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

@@ -4,21 +4,26 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useHeldBookings } from '../../hooks/useBookings';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useFromClock } from '../../hooks/useNow';
+import { childrenIn } from '../../utils/bookings';
 import { breakable } from '../../utils/breakable';
+import { classes } from '../../utils/classes';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 function Tile({ icon, label, value, detail, urgent, small, onPress }) {
   const format = useFormat();
+  const large = useLargeText();
   const quiet = urgent ? 'ink' : 'muted';
   return (
     <Card
       fill={urgent ? 'solidOrange' : 'cream'}
       padding="tight"
-      className="flex-1 gap-1"
+      className={classes('gap-1', large ? 'w-full' : 'grow basis-[40%] sm:basis-[20%]')}
       aria-label={format.list([label, value, detail].filter(Boolean))}
       onPress={onPress}
     >
@@ -49,48 +54,52 @@ export function SummaryTiles({ home }) {
   const navigation = useNavigation();
   const { requestCount, nextExpiresAt, todayCount, overdueCount, unreadChats, wallet } = home;
   const urgent = ['requestCount', 'overdueCount', 'unreadChats'].find((name) => home[name] > 0);
+  const inCare = childrenIn(useHeldBookings().active);
   const minutesLeft = useFromClock(
     (now) =>
       nextExpiresAt && Math.ceil(Math.min(ANSWER_WITHIN, Date.parse(nextExpiresAt) - now) / MINUTE),
   );
 
   return (
-    <View className="gap-3">
-      <View className="flex-row gap-3">
-        <Tile
-          icon="inbox-arrow-down-outline"
-          label={t('home.requests')}
-          value={String(requestCount)}
-          detail={minutesLeft > 0 && t('bookings.timeLeft', { time: format.duration(minutesLeft) })}
-          urgent={urgent === 'requestCount'}
-          onPress={() => navigation.navigate('Requests')}
-        />
-        <Tile
-          icon="calendar-today"
-          label={t('home.today')}
-          value={String(todayCount)}
-          detail={overdueCount > 0 && t('home.overdueCount', { number: overdueCount })}
-          urgent={urgent === 'overdueCount'}
-          onPress={() => navigation.navigate('Bookings', { view: 'day' })}
-        />
-      </View>
-      <View className="flex-row gap-3">
-        <Tile
-          icon="chat-outline"
-          label={t('home.chats')}
-          value={String(unreadChats)}
-          urgent={urgent === 'unreadChats'}
-          onPress={() => navigation.navigate('Chats')}
-        />
-        <Tile
-          small
-          icon="wallet-outline"
-          label={t('home.balance')}
-          value={breakable(format.money(wallet.available))}
-          detail={wallet.pending > 0 && t('home.pending', { amount: format.money(wallet.pending) })}
-          onPress={() => navigation.navigate('Wallet')}
-        />
-      </View>
+    <View className="flex-row flex-wrap gap-3">
+      <Tile
+        icon="inbox-arrow-down-outline"
+        label={t('home.requests')}
+        value={String(requestCount)}
+        detail={minutesLeft > 0 && t('bookings.timeLeft', { time: format.duration(minutesLeft) })}
+        urgent={urgent === 'requestCount'}
+        onPress={() => navigation.navigate('Requests')}
+      />
+      <Tile
+        icon="calendar-today"
+        label={t('home.today')}
+        value={String(todayCount)}
+        detail={
+          overdueCount > 0
+            ? t('home.overdueCount', { number: overdueCount })
+            : inCare > 0 && t('bookings.inCare', { count: inCare })
+        }
+        urgent={urgent === 'overdueCount'}
+        onPress={() => navigation.navigate('Bookings', { view: 'day' })}
+      />
+      <Tile
+        icon="chat-outline"
+        label={t('home.chats')}
+        value={String(unreadChats)}
+        urgent={urgent === 'unreadChats'}
+        onPress={() => navigation.navigate('Chats')}
+      />
+      <Tile
+        small
+        icon="wallet-outline"
+        label={t('home.balance')}
+        value={breakable(format.money(wallet.available))}
+        detail={
+          wallet.pending > 0 &&
+          t('home.pending', { amount: breakable(format.money(wallet.pending)) })
+        }
+        onPress={() => navigation.navigate('Wallet')}
+      />
     </View>
   );
 }

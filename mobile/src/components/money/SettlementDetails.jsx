@@ -27,7 +27,12 @@ function Steps({ settlement }) {
         <View key={status} role="listitem">
           {index > 0 && <View className="ms-[19px] h-4 w-0.5 bg-line" />}
           <View className="flex-row items-center gap-3">
-            <IconChip {...SETTLEMENT_LOOKS[status]} {...(!at && { tint: 'grey' })} size={40} />
+            <IconChip
+              always
+              {...SETTLEMENT_LOOKS[status]}
+              {...(!at && { tint: 'grey' })}
+              size={40}
+            />
             <View className="flex-1">
               <Text variant="strong" color={at ? 'ink' : 'muted'}>
                 {t(`settlement.status.${status}`)}

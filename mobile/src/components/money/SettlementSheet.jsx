@@ -3,7 +3,6 @@ import { toDecimalText } from '@childcare/rules/money';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useInputForm } from '../../hooks/useInputForm';
@@ -11,6 +10,7 @@ import { useSettlementRequest } from '../../hooks/useMoney';
 import { useOnline } from '../../stores/connection';
 import { AmountField } from '../common/AmountField';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { ErrorNote } from '../common/ErrorNote';
 import { OfflineHint } from '../common/OfflineHint';
@@ -69,22 +69,20 @@ function Confirmation({ request, sending, onEdit, onRequested }) {
     <>
       <ErrorNote error={isUnanswered ? { message: t('settlement.unanswered') } : sending.error} />
       <OfflineHint />
-      <View className="flex-row gap-3">
+      <ButtonRow>
         <Button
           variant="secondary"
-          className="flex-1"
           label={t('common.edit')}
           disabled={sending.isPending}
           onPress={onEdit}
         />
         <Button
-          className="flex-1"
           label={t('settlement.confirm')}
           busy={sending.isPending}
           disabled={!online}
           onPress={() => sending.mutate(request, { onSuccess: onRequested })}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

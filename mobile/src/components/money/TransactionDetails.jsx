@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { BUCKET_LOOKS } from '../../config/moneyLooks';
 import { useFormat } from '../../hooks/useFormat';
 import { useFromClock } from '../../hooks/useNow';
+import { referenceOf } from '../../utils/bookings';
 import { Card } from '../common/Card';
 import { DetailRow } from '../common/DetailRow';
 import { MenuRow } from '../common/MenuRow';
@@ -36,6 +37,7 @@ export function TransactionDetails({ row }) {
   const facts = [
     ['parent', 'account-outline', row.parentName],
     ['care', 'calendar-outline', row.start && format.moment(row.start)],
+    ['reference', 'pound', row.bookingId && referenceOf(row.bookingId)],
     ['length', 'timer-outline', row.minutes && format.duration(row.minutes)],
     ['refundedAmount', 'cash-refund', kind === 'refund' && format.money(row.refundedAmount)],
     ['recorded', 'clock-outline', format.moment(row.createdAt)],

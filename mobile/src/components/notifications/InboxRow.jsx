@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { lookOf } from '../../config/notificationKinds';
 import { useFormat } from '../../hooks/useFormat';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useFromClock } from '../../hooks/useNow';
 import { classes } from '../../utils/classes';
 import { Countdown } from '../bookings/Countdown';
@@ -22,6 +23,7 @@ export function InboxRow({ item, onOpen, onRead }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { title, body, read, createdAt, expiresAt, outcome } = item;
+  const large = useLargeText();
   const { icon, tint } = lookOf(item);
 
   return (
@@ -31,9 +33,11 @@ export function InboxRow({ item, onOpen, onRead }) {
         onPress={() => onOpen(item)}
         className="flex-row items-center gap-3 px-3 py-2.5 active:opacity-70"
       >
-        <View className="rounded-control bg-white p-1">
-          <IconChip icon={icon} tint={tint} size={38} />
-        </View>
+        {!large && (
+          <View className="rounded-control bg-white p-1">
+            <IconChip icon={icon} tint={tint} size={38} />
+          </View>
+        )}
         <View className="flex-1">
           <Text variant={read ? 'body' : 'strong'} numberOfLines={2}>
             {title}

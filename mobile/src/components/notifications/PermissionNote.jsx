@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { openScreen } from '../../services/navigator';
 import { askPermission } from '../../services/notifications/permission';
 import { systemAlerts } from '../../services/notifications/systemAlerts';
 import { usePermissionStore } from '../../stores/alerts';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { Note } from '../common/Note';
 
 const postpone = () => usePermissionStore.setState({ postponed: true });
@@ -20,16 +20,10 @@ function Invitation({ onHome }) {
       title={t('alertPermission.askTitle')}
       message={t('alertPermission.askMessage')}
     >
-      <View className="flex-row gap-2">
-        <Button
-          compact
-          variant="navy"
-          label={t('alertPermission.allow')}
-          onPress={askPermission}
-          className="flex-1"
-        />
+      <ButtonRow>
+        <Button compact variant="navy" label={t('alertPermission.allow')} onPress={askPermission} />
         {onHome && <Button compact variant="link" label={t('common.notNow')} onPress={postpone} />}
-      </View>
+      </ButtonRow>
     </Note>
   );
 }

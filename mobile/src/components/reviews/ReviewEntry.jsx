@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
+import { referenceOf } from '../../utils/bookings';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -11,7 +12,7 @@ import { Stars } from './Stars';
 export function ReviewEntry({ review, onOpenBooking }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const reference = review.bookingId.slice(-6).toUpperCase();
+  const reference = referenceOf(review.bookingId);
   return (
     <Card padding="tight" className="gap-2">
       <View className="flex-row items-center gap-3">

@@ -35,12 +35,15 @@ function BookingDetail({ id, action }) {
 
   const { status, parent, returning } = booking;
   const waiting = status === 'requested';
+  // Of a booking that fell through, who ended it and why is what one came to read.
+  const fellThrough = booking.paymentStatus === 'refunded';
+  const history = <HistoryCard history={booking.statusHistory} />;
   const offered = actionsFor(booking, 'provider', serverNow());
   return (
     <Screen
       title={parent.displayName}
       subtitle={t(returning ? 'bookings.returning' : 'bookings.newFamily')}
-      action={waiting ? <Countdown until={booking.expiresAt} /> : <StatusPill status={status} />}
+      badge={waiting ? <Countdown until={booking.expiresAt} /> : <StatusPill status={status} />}
       onRefresh={query.refetch}
       footer={
         offered.length > 0 && <DetailFooter booking={booking} offered={offered} actions={actions} />
@@ -49,10 +52,11 @@ function BookingDetail({ id, action }) {
       {query.error && <RefreshProblem error={query.error} onRetry={query.refetch} />}
       {waiting && <Verdict request={booking} />}
       <WhenCard booking={booking} />
+      {fellThrough && history}
       <BookingLinks booking={booking} />
       <ChildrenSection booking={booking} failed={query.isError} />
       <PriceCard booking={booking} />
-      <HistoryCard history={booking.statusHistory} />
+      {!fellThrough && history}
       <ActionSheets actions={actions} />
     </Screen>
   );

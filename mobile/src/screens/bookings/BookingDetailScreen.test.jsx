@@ -72,7 +72,7 @@ test('the emergency number is one tap to call, until the window closes on the op
     careNotes: { open: true, closesAt: '2027-02-01T04:00:00Z' },
     children: [{ ...child, emergencyName: 'Maha', emergencyPhone: '+966501234567' }],
   });
-  await press('Call emergency contact Maha, +966501234567');
+  await press(/Call the emergency contact/);
   expect(openURL).toHaveBeenCalledWith('tel:+966501234567');
   expect(screen.getByText('Peanuts')).toBeOnTheScreen();
 

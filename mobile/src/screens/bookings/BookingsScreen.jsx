@@ -1,37 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheets } from '../../components/bookings/ActionSheets';
-import { BookingRow } from '../../components/bookings/BookingRow';
 import { DayCalendar } from '../../components/bookings/DayCalendar';
+import { SegmentList } from '../../components/bookings/SegmentList';
 import { SelectButton, SelectionBar } from '../../components/bookings/SelectionBar';
 import { ChoicePills } from '../../components/common/ChoicePills';
 import { OfflineHint } from '../../components/common/OfflineHint';
-import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
+import { SearchBox } from '../../components/common/SearchBox';
 import { useBookingActions } from '../../hooks/useBookingActions';
-import { useBookingList } from '../../hooks/useBookings';
-import { itemsOf } from '../../hooks/usePagedQuery';
+import { useRoster } from '../../hooks/useRoster';
 import { useSelection } from '../../hooks/useSelection';
-import { useSettled } from '../../hooks/useSettled';
 
 const VIEWS = ['upcoming', 'active', 'past', 'day'];
 const NEXT_STEP = { upcoming: 'start', active: 'complete' };
-
-const startOf = ({ start }) => start;
 
 export default function BookingsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const view = VIEWS.find((name) => name === route.params?.view) ?? 'upcoming';
   const next = NEXT_STEP[view];
-  const query = useBookingList({ segment: view === 'day' ? 'upcoming' : view });
-  const bookings = itemsOf(query.data);
-  const actionable = next ? bookings : [];
+  const roster = useRoster(view === 'day' ? 'upcoming' : view);
+  const actionable = next ? roster.all : [];
   const selection = useSelection(actionable);
-  const actions = useBookingActions(bookings, selection.end);
-  const settled = useSettled(bookings.map(({ id }) => id).join());
+  const actions = useBookingActions(roster.all, startAfresh);
 
-  function show(chosen) {
+  function startAfresh() {
     selection.end();
+    roster.setTyped('');
+  }
+  function show(chosen) {
+    startAfresh();
     navigation.setParams({ view: chosen });
   }
 
@@ -44,13 +42,16 @@ export default function BookingsScreen({ navigation, route }) {
         value={view}
         onChange={show}
       />
+      {view !== 'day' && roster.searchable && (
+        <SearchBox
+          label={t('bookings.search.label')}
+          value={roster.typed}
+          onChange={roster.setTyped}
+        />
+      )}
       {actionable.length > 0 && <OfflineHint />}
     </>
   );
-  const toRequests = {
-    label: t('bookings.seeRequests'),
-    onPress: () => navigation.navigate('Requests'),
-  };
   return (
     <Screen
       title={t('tabs.Bookings')}
@@ -61,7 +62,7 @@ export default function BookingsScreen({ navigation, route }) {
         selection.active && (
           <SelectionBar
             selection={selection}
-            bookings={bookings}
+            bookings={roster.shown}
             offered={[next]}
             actions={actions}
           />
@@ -69,28 +70,9 @@ export default function BookingsScreen({ navigation, route }) {
       }
     >
       {view === 'day' ? (
-        <DayCalendar />
+        <DayCalendar actions={actions} />
       ) : (
-        <PagedList
-          key={view}
-          query={query}
-          gap={8}
-          dayOf={view === 'upcoming' ? startOf : undefined}
-          empty={{
-            icon: 'calendar-blank-outline',
-            message: t(`bookings.empty.${view}`),
-            action: view === 'upcoming' ? toRequests : undefined,
-          }}
-          renderItem={(booking) => (
-            <BookingRow
-              booking={booking}
-              dated={view !== 'upcoming'}
-              actions={actions}
-              selection={selection}
-              settled={settled}
-            />
-          )}
-        />
+        <SegmentList key={view} roster={roster} actions={actions} selection={selection} />
       )}
       <ActionSheets actions={actions} />
     </Screen>

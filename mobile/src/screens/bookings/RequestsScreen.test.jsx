@@ -1,6 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { FITS, MONDAY_MORNING, requestWith, RIVAL, setServerTime } from '../../../test/bookings';
+import {
+  FITS,
+  MONDAY_MORNING,
+  readyButton,
+  requestWith,
+  RIVAL,
+  setServerTime,
+  tap,
+} from '../../../test/bookings';
 import { NO_REPLY, refusal, serve } from '../../../test/memoryServer';
 import { press, renderScreen, typeInto } from '../../../test/render';
 import { haptics } from '../../services/haptics';
@@ -19,21 +27,6 @@ async function show(fields, routes, options) {
   await renderScreen(<RequestsScreen />, options);
   await screen.findByText('Reem');
   return () => calls.filter(({ route }) => route.startsWith('POST'));
-}
-
-/** The last button of that name, which is a sheet's if one is open, once it takes taps. */
-async function readyButton(name) {
-  const find = () => screen.getAllByRole('button', { name }).at(-1);
-  await waitFor(() => {
-    expect(find()).toBeEnabled();
-    expect(screen.UNSAFE_queryAllByProps({ pointerEvents: 'none' })).toEqual([]);
-  });
-  return find();
-}
-
-async function tap(name) {
-  const control = await readyButton(name);
-  await act(async () => void fireEvent.press(control));
 }
 
 describe('a request card', () => {

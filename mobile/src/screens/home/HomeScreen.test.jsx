@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { requestWith, setServerTime } from '../../../test/bookings';
 import { serve } from '../../../test/memoryServer';
 import { renderScreen } from '../../../test/render';
 import HomeScreen from './HomeScreen';
@@ -38,4 +39,18 @@ test.each([
   await show(provider);
   expect(screen.getByText(ANY_BANNER)).toHaveTextContent(title);
   expect(screen.getByText(explanation)).toBeOnTheScreen();
+});
+
+test('last night’s booking is dated, and the next one follows a finished day', async () => {
+  setServerTime('2027-02-01T07:00:00Z');
+  const night = { start: '2027-01-31T17:00:00Z', end: '2027-01-31T21:30:00Z', childCount: 1 };
+  const agenda = [{ ...night, id: 'night', parentName: 'Huda', status: 'completed' }];
+  const upcoming = [requestWith({ status: 'accepted' })];
+  serve({
+    'GET /home': { ...QUIET_DAY, today: '2027-02-01', todayCount: 1, agenda },
+    'GET /bookings': ({ params }) => ({ items: params.segment === 'upcoming' ? upcoming : [] }),
+  });
+  await renderScreen(<HomeScreen />);
+  await screen.findByText(/^Yesterday.*20:00/);
+  await screen.findByText(/^Tomorrow.*09:00.*Lina.*Omar/);
 });
