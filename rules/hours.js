@@ -1,4 +1,6 @@
 // Reading and editing working hours as `HH:mm` text. It needs no time zone, so the app can use it.
+import { BOOKING_LENGTH } from './bookingStates.js';
+import { DAY } from './durations.js';
 import { joinIntervals } from './intervals.js';
 import { shiftDate, weekdayOf } from './localDates.js';
 
@@ -44,6 +46,12 @@ export function withWeekdayHours(rules, weekdays, rows) {
     ...rules.filter(({ weekday }) => !changed.has(weekday)),
     ...[...changed].flatMap(([weekday, ranges]) => ranges.map((range) => ({ weekday, ...range }))),
   ];
+}
+
+/** Exceptions pile up towards their limit, so those that no booking can still touch are dropped. */
+export function stillNeeded({ exceptions, today }) {
+  const oldest = shiftDate(today, -BOOKING_LENGTH.max / DAY);
+  return exceptions.filter(({ date }) => date >= oldest);
 }
 
 export const withoutDates = (exceptions, dates) =>

@@ -9,6 +9,7 @@ import {
   draftProvider,
   eventually,
   launchServer,
+  linkBankAccount,
   newPhone,
   ok,
   parentWithChildren,
@@ -39,6 +40,22 @@ test('the longest availability can be read and sent back, indented', async () =>
   assert.deepEqual(await ok(centre.put('/availability', undefined, { raw })), saved);
   const { fields } = await refused(put(days(MAX_COUNT.exceptions + 1)), 422);
   assert.deepEqual(fields, { exceptions: 'The most allowed is 400' });
+});
+
+test('opening hours for a request makes room by dropping the exceptions of long ago', async () => {
+  const closedFrom = (first) =>
+    times(MAX_COUNT.exceptions, (day) => ({ date: shiftDate(first, day), closed: true }));
+  const rules = [{ weekday: 7, start: '09:00', end: '10:00' }];
+  const nanny = await approvedProvider(server, { rules, exceptions: closedFrom('2027-03-01') });
+  const { id } = await requestBooking(parent, nanny);
+  await refused(nanny.post(`/bookings/${id}/open-hours`), 409, 'too_many_records');
+
+  await ok(nanny.put('/availability', { rules, exceptions: closedFrom('2025-01-01') }));
+  const { exceptions } = await ok(nanny.post(`/bookings/${id}/open-hours`));
+  assert.deepEqual(
+    exceptions.map(({ date }) => date),
+    ['2027-02-01'],
+  );
 });
 
 test('a body fits up to its limit, and a byte more is 413', async () => {
@@ -77,6 +94,17 @@ test('lists of records stop at their limits, also under parallel calls', async (
   const offer = () => provider.post('/services', service);
   assert.equal(successes(await Promise.all(times(32, offer))), MAX_COUNT.services);
   await refused(offer(), 409, 'too_many_records');
+
+  for (const [path, collection, limit, record] of [
+    ['/qualifications', 'qualifications', MAX_COUNT.qualifications, provider.qualification],
+    ['/bank-accounts', 'bankaccounts', MAX_COUNT.bankAccounts, await linkBankAccount(provider)],
+  ]) {
+    const copy = (index) => ({ _id: `copy-${index}`, providerId: provider.id });
+    await server.db.collection(collection).insertMany(times(limit - 2, copy));
+    const add = () => provider.post(path, { ...record, iban: TEST_IBAN });
+    assert.equal(successes(await Promise.all(times(3, add))), 1);
+    await refused(add(), 409, 'too_many_records');
+  }
 });
 
 test('the longest message fits a socket, and an oversized payload ends only its own', async () => {
@@ -176,6 +204,7 @@ describe('on a server with low rates', async () => {
       await assertAllows(2, () => strict.get(links.reverse()[0].url));
     }
     const account = { holderName: 'Test Nanny', bankName: 'Example Bank', iban: TEST_IBAN };
-    await assertAllows(1, () => provider.via(strict).post('/bank-accounts', account));
+    const saver = (await draftProvider(server)).via(strict);
+    await assertAllows(1, () => saver.post('/bank-accounts', account));
   });
 });

@@ -36,6 +36,8 @@ test('with 100 available, 150 is refused, 80 leaves 20, and a second is blocked'
   const provider = await fundedProvider(server, 10000);
   const { fields } = await refused(askSettlement(provider, 15000), 422, 'insufficient_funds');
   assert.equal(fields.amount, 'That is more than your available balance of SAR\u00a0100.00');
+  const inArabic = await refused(askSettlement(provider, 15000, { language: 'ar' }), 422);
+  assert.match(inArabic.message, /100\.00.+ر\.س$/);
   assert.equal((await ok(askSettlement(provider, 8000))).status, 'requested');
   assert.deepEqual(await balancesOf(provider), [2000, 0]);
   for (const amount of [1, 2000, 5000]) {

@@ -1,8 +1,7 @@
-import { BOOKING_LENGTH } from '@childcare/rules/bookingStates';
-import { DAY } from '@childcare/rules/durations';
 import {
   nextWeekday,
   rangesOfWeekday,
+  stillNeeded,
   withDateHours,
   withoutDates,
   withWeekdayHours,
@@ -12,7 +11,6 @@ import {
   datesBetween,
   MINUTES_PER_DAY,
   minutesOfClock,
-  shiftDate,
 } from '@childcare/rules/localDates';
 
 export const USUAL_HOURS = { start: '09:00', end: '17:00' };
@@ -50,12 +48,6 @@ export const replacingWeekdays =
     const kept = rules.filter((rule) => !mornings.includes(rule));
     return { rules: withWeekdayHours(kept, weekdays, rows) };
   };
-
-/** Exceptions pile up towards their limit, so those that no booking can still touch are dropped. */
-function stillNeeded({ exceptions, today }) {
-  const oldest = shiftDate(today, -BOOKING_LENGTH.max / DAY);
-  return exceptions.filter(({ date }) => date >= oldest);
-}
 
 /** The edit that takes out the span `old` and puts in the span `wanted`. Either may be missing. */
 export const replacingSpan = (old, wanted) => (hours) => {

@@ -1,5 +1,6 @@
 import { findMisfits } from '#rules/acceptance';
 import { exceptionsOpening } from '#rules/availability';
+import { stillNeeded, withoutDates } from '#rules/hours';
 import { MAX_COUNT } from '#rules/limits';
 import { localDateOf } from '#rules/zones';
 import { fieldRefusal, Refusal, requireRoom } from '../../utils/Refusal.js';
@@ -65,10 +66,9 @@ export const openHoursFor = (actor, { id }) =>
     if (opened.some(({ ranges }) => ranges.length > MAX_COUNT.rangesPerDay)) {
       throw new Refusal(409, 'too_many_ranges');
     }
-    const kept = availability.exceptions.filter(
-      ({ date }) => !opened.some((day) => day.date === date),
-    );
-    const exceptions = [...kept, ...opened];
+    const kept = stillNeeded({ ...availability, today: localDateOf(unit.now, timeZone) });
+    const dates = opened.map(({ date }) => date);
+    const exceptions = [...withoutDates(kept, dates), ...opened];
     requireRoom(exceptions.length, MAX_COUNT.exceptions);
     return store(unit, provider, { rules: availability.rules, exceptions, capacity });
   });

@@ -1,5 +1,5 @@
 import { settlementRefusal } from '#rules/ledger';
-import { toMoneyText } from '#rules/money';
+import { wordMoney } from '#rules/moneyWords';
 import { OPEN, Settlement } from '../../models/Settlement.js';
 import { fieldRefusal, found, Refusal } from '../../utils/Refusal.js';
 import { presentPage, readPage } from '../support/paging.js';
@@ -43,7 +43,8 @@ export const requestSettlement = (actor, { amount, bankAccountId }) =>
     await releaseDueEarnings(unit, provider);
     const refusal = settlementRefusal(amount, presentWallet(provider));
     if (refusal) {
-      throw fieldRefusal('amount', refusal.code, { limit: toMoneyText(refusal.limit, currency) });
+      const limit = wordMoney(refusal.limit, currency, actor.language);
+      throw fieldRefusal('amount', refusal.code, { limit });
     }
 
     const settlement = unit.insert(Settlement, {
