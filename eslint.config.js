@@ -100,7 +100,13 @@ export default defineConfig([
   },
   {
     files: ['server/{controllers,models}/**/*.js'],
-    rules: { 'no-restricted-imports': ['error', 'express', 'socket.io'] },
+    rules: {
+      'no-restricted-imports': ['error', 'express', 'socket.io'],
+      'no-restricted-properties': [
+        'error',
+        { property: 'distinct', message: 'Use valuesOf, which works on sharded rows too.' },
+      ],
+    },
   },
   {
     files: ['rules/**/*.js'],

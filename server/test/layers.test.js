@@ -51,13 +51,14 @@ for (const [root, files] of Object.entries({ server: SERVER_LAYERS, 'mobile/src'
   });
 }
 
-test('lint keeps the rules pure, and the app, the server and the tests apart', async () => {
+test('lint keeps the rules pure, the parts apart, and `distinct` out of transactions', async () => {
   for (const [file, code] of [
     ['rules/money.js', "import '../server/utils/ids.js';"],
     ['rules/money.js', "import 'node:fs';"],
     ['rules/money.js', 'Date.now();'],
     ['rules/money.js', 'new Date();'],
     ['server/controllers/health.js', "import 'express';"],
+    ['server/controllers/health.js', 'Booking.distinct();'],
     ['server/app.js', "import '../mobile/src/config/server.js';"],
     ['server/app.js', "export * from './test/support/index.js';"],
     ['mobile/src/App.jsx', "require('../../server/app.js');"],

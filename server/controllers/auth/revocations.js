@@ -1,3 +1,4 @@
+import { valuesOf } from '../../database/valuesOf.js';
 import { Device, Revocation } from '../../models/Device.js';
 import { TOKEN_LIFE } from './tokens.js';
 
@@ -18,13 +19,12 @@ export function rememberRevoked(deviceIds) {
 }
 
 export async function loadRevocations() {
-  rememberRevoked(await Revocation.distinct('_id', { purgeAt: { $gt: new Date() } }));
+  rememberRevoked(await valuesOf(Revocation, '_id', { purgeAt: { $gt: new Date() } }));
 }
 
 /** Ends the sign-ins that match. Pass the result to `rememberRevoked` once the unit commits. */
 export async function revokeDevices(unit, filter) {
-  const devices = await Device.find(filter, '_id').session(unit.session).lean();
-  const deviceIds = devices.map(({ _id }) => _id);
+  const deviceIds = await valuesOf(Device, '_id', filter, unit.session);
   if (deviceIds.length === 0) return deviceIds;
 
   const purgeAt = new Date(+unit.now + TOKEN_LIFE.access);

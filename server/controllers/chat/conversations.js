@@ -1,4 +1,5 @@
 import { DAY } from '#rules/durations';
+import { valuesOf } from '../../database/valuesOf.js';
 import { Conversation, noMessages, pairOf } from '../../models/Conversation.js';
 import { Message } from '../../models/Message.js';
 import { found } from '../../utils/Refusal.js';
@@ -65,7 +66,7 @@ export async function readConversation(actor, { id }) {
 /** Empties and closes a provider's conversations. What parents wrote to them names them too. */
 export async function removeChatsOf(unit, providerId) {
   const { session } = unit;
-  const ids = await Conversation.distinct('_id', { providerId }).session(session);
+  const ids = await valuesOf(Conversation, '_id', { providerId }, session);
   const messages = { conversationId: { $in: ids } };
   const parentsPhotos = { ...messages, senderRole: 'parent', imageUrl: { $ne: null } };
   for (const photo of await Message.find(parentsPhotos, 'imageUrl', { session }).lean()) {

@@ -1,3 +1,4 @@
+import { valuesOf } from '../../database/valuesOf.js';
 import { AWAITING_TEXT, Notification, UNREAD } from '../../models/Notification.js';
 import { presentPage, readPage } from '../support/paging.js';
 import { transact } from '../support/transactions.js';
@@ -34,9 +35,7 @@ export async function listNotifications(actor, query) {
 export async function markReadWhere(unit, filter) {
   const { actor, session } = unit;
   const unread = { recipientId: actor.id, read: false };
-  const ids =
-    filter &&
-    (await Notification.collection.distinct('_id', { ...unread, ...filter }, { session }));
+  const ids = filter && (await valuesOf(Notification, '_id', { ...unread, ...filter }, session));
   const { modifiedCount } = await Notification.updateMany(
     { ...unread, ...(ids && { _id: ids }) },
     { read: true },

@@ -1,3 +1,4 @@
+import { valuesOf } from '../../database/valuesOf.js';
 import { AuditEntry } from '../../models/AuditEntry.js';
 import { Booking } from '../../models/Booking.js';
 import { Conversation } from '../../models/Conversation.js';
@@ -40,12 +41,12 @@ const NAMELESS = {
 /** Removes a locked provider's personal data, and every free text that could name them. */
 export async function eraseProvider(unit, providerId) {
   const own = { providerId };
-  const valuesOf = (model, field) => model.distinct(field, own).session(unit.session);
-  const parentIds = await valuesOf(Conversation, 'parentId');
+  const ownValues = (model, field) => valuesOf(model, field, own, unit.session);
+  const parentIds = await ownValues(Conversation, 'parentId');
   const audited = [
     providerId,
-    ...(await valuesOf(Qualification, '_id')),
-    ...(await valuesOf(Settlement, '_id')),
+    ...(await ownValues(Qualification, '_id')),
+    ...(await ownValues(Settlement, '_id')),
   ];
 
   await removeChatsOf(unit, providerId);
