@@ -156,6 +156,8 @@ test('the time zone and the currency are found by name and chosen', async (t) =>
     await page.getByRole('dialog').getByRole('searchbox').fill(typed);
     await page.getByRole('radio', { name }).click();
   }
+  await page.getByRole('radio', { name: 'حضانة' }).click();
+  await page.getByRole('alert').getByText('يُراجَع ملف الحضانة من جديد').waitFor();
   await choose('المنطقة الزمنية', 'الاردن', 'توقيت الأردن');
   await choose('العملة', 'jod', 'دينار أردني');
   await tap(page, 'حفظ');

@@ -16,7 +16,7 @@ export function useInputForm(schema, defaultValues, options) {
 }
 
 /** Puts a refusal's `fields` on the form, and whatever has no field there under `root.server`. */
-export function showRefusal(form, error) {
+function showRefusal(form, error) {
   const problems = Object.entries(error.fields ?? {});
   const unplaced = problems.length === 0 ? [error.message] : [];
   for (const [path, message] of problems) {

@@ -2,7 +2,6 @@ export default {
   en: {
     availability: {
       title: 'Availability',
-      zone: 'Times are in {{timeZone}}',
       edit: 'Edit your hours',
       opened: 'Those hours are now open',
       pause: 'Pause new requests',
@@ -26,6 +25,7 @@ export default {
       capacity: 'Capacity',
       capacityLabel: 'Bookings at the same time',
       capacityHint: 'From 1 to {{most}}. Siblings on one booking count once.',
+      raiseCapacity: 'Set how many bookings you can take at once. For now it is one.',
       oneAtATime: 'Capacity: one booking at a time.',
       exceptions: 'Date exceptions',
       noExceptions: 'Close for a holiday, or work other hours on certain dates.',
@@ -50,7 +50,6 @@ export default {
   ar: {
     availability: {
       title: 'أوقات العمل',
-      zone: 'الأوقات بتوقيت {{timeZone}}',
       edit: 'تعديل ساعات العمل',
       opened: 'تم فتح هذه الساعات',
       pause: 'إيقاف الطلبات الجديدة مؤقتًا',
@@ -74,6 +73,7 @@ export default {
       capacity: 'السعة',
       capacityLabel: 'عدد الحجوزات في الوقت نفسه',
       capacityHint: 'من 1 إلى {{most}}. يُحسب الإخوة في حجز واحد مرة واحدة.',
+      raiseCapacity: 'حدّد عدد الحجوزات التي تستقبلها معًا. السعة الآن حجز واحد.',
       oneAtATime: 'السعة: حجز واحد في الوقت نفسه.',
       exceptions: 'استثناءات التواريخ',
       noExceptions: 'أغلق لإجازة، أو اعمل بساعات مختلفة في تواريخ محددة.',

@@ -8,6 +8,7 @@ export default {
     provider: {
       type: 'I provide care as',
       types: { nanny: 'Home nanny', babysitter: 'Babysitter', centre: 'Centre' },
+      centreReviewed: 'A centre is reviewed again. Until it is approved you get no new requests.',
       displayName: 'Display name',
       city: 'City',
       bio: 'Bio',
@@ -31,7 +32,6 @@ export default {
       currency: 'Currency',
       currencyHint: 'It cannot be changed after your first booking.',
       choose: 'Choose',
-      search: 'Search by country or name',
       noMatch: 'Nothing matches. Try the name of your country.',
       moreMatches: 'Type to find the others.',
       weekStartsOn: 'My week starts on',
@@ -46,6 +46,7 @@ export default {
     provider: {
       type: 'أقدّم الرعاية بصفتي',
       types: { nanny: 'مربية منزلية', babysitter: 'جليسة أطفال', centre: 'حضانة' },
+      centreReviewed: 'يُراجَع ملف الحضانة من جديد، ولن تصلك طلبات جديدة حتى يُعتمد.',
       displayName: 'الاسم المعروض',
       city: 'المدينة',
       bio: 'نبذة',
@@ -68,7 +69,6 @@ export default {
       currency: 'العملة',
       currencyHint: 'لا يمكن تغييرها بعد أول حجز.',
       choose: 'اختر',
-      search: 'ابحث بالدولة أو الاسم',
       noMatch: 'لا توجد نتائج. جرّب اسم دولتك.',
       moreMatches: 'اكتب للبحث عن البقية.',
       weekStartsOn: 'يبدأ أسبوعي يوم',

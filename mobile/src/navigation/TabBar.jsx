@@ -6,7 +6,6 @@ import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { TABS } from '../config/tabs';
 import { useHome } from '../hooks/useHome';
-import { classes } from '../utils/classes';
 
 function Tab({ name, count, active, onPress }) {
   const { t } = useTranslation();
@@ -17,10 +16,7 @@ function Tab({ name, count, active, onPress }) {
       role="tab"
       aria-selected={active}
       onPress={onPress}
-      className={classes(
-        'min-h-16 grow items-center justify-center gap-0.5 active:opacity-70 sm:my-2 sm:min-h-12 sm:flex-row sm:gap-4 sm:rounded-card',
-        active && 'sm:bg-ink',
-      )}
+      className="min-h-16 grow items-center justify-center gap-0.5 active:opacity-70"
     >
       <View>
         <Icon name={TABS[name].icon} size={24} color={color} />
@@ -56,7 +52,7 @@ export function TabBar({ state, navigation, insets }) {
     >
       <View
         role="tablist"
-        className="w-full max-w-[600px] flex-row self-center rounded-bar bg-navy px-2 shadow-card"
+        className="w-full max-w-narrow flex-row self-center rounded-bar bg-navy px-2 shadow-card"
       >
         {state.routes.map((route, index) => (
           <Tab

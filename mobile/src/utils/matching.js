@@ -7,13 +7,14 @@ const plain = (text) =>
     .replaceAll('ى', 'ي')
     .toLowerCase();
 
-/** The `{id, name}` options that hold every typed word, with or without the Arabic article. */
-export function matching(options, typed) {
-  const words = plain(typed)
+/** Whether `text` holds every typed word, with or without the Arabic article. */
+export function holdsWords(text, typed) {
+  const searched = plain(text);
+  return plain(typed)
     .split(/\s+/)
-    .map((word) => word.replace(/^ال(?=..)/, ''));
-  return options.filter(({ id, name }) => {
-    const text = plain(`${name} ${id}`);
-    return words.every((word) => text.includes(word));
-  });
+    .every((word) => searched.includes(word.replace(/^ال(?=..)/, '')));
 }
+
+/** The `{id, name}` options that a search finds. */
+export const matching = (options, typed) =>
+  options.filter(({ id, name }) => holdsWords(`${name} ${id}`, typed));

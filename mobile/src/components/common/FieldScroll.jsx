@@ -23,6 +23,8 @@ export function FieldScroll(props) {
   return (
     <ScrollView
       ref={scroll}
+      // Without it, a screen that holds no control could not be scrolled from a keyboard.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => (last.current.offset = nativeEvent.contentOffset.y)}

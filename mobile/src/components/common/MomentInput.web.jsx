@@ -21,7 +21,7 @@ export function MomentInput({ mode, label, value, min, max, invalid, onChange })
       max={max}
       onChange={change}
       onBlur={() => setHalfTyped(false)}
-      className={classes(inputBox(invalid), 'w-full min-w-0 !px-2 text-ink')}
+      className={classes(inputBox(invalid), 'w-full min-w-0 !px-1 min-[360px]:!px-3 text-ink')}
       style={{ fontSize: fontOf(TYPE.body).fontSize }}
     />
   );

@@ -1,17 +1,27 @@
+import { View } from 'react-native';
+
 import { classes } from '../../utils/classes';
 import { inputBox } from './FieldFrame';
+import { Icon } from './Icon';
 import { Input } from './Input';
 
 export function SearchBox({ label, value, onChange }) {
   return (
-    <Input
-      aria-label={label}
-      placeholder={label}
-      value={value}
-      onChangeText={onChange}
-      autoCorrect={false}
-      inputMode="search"
-      className={classes(inputBox(), 'py-3')}
-    />
+    <View className="justify-center">
+      <Input
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        inputMode="search"
+        className={classes(inputBox(), 'py-3')}
+      />
+      {value === '' && (
+        <View className="pointer-events-none absolute end-4 bg-white">
+          <Icon name="magnify" color="muted" />
+        </View>
+      )}
+    </View>
   );
 }

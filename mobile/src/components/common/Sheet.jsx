@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOST_TEXT_SCALE } from '../../theme/type';
@@ -48,7 +48,11 @@ function SheetHeader({ title, subtitle, onClose }) {
 function OpenSheet({ title, subtitle, toolbar, footer, tall, dirty, onClose, children }) {
   const insets = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
-  const close = () => (dirty ? setAsking(true) : onClose());
+  function close() {
+    Keyboard.dismiss();
+    if (dirty) setAsking(true);
+    else onClose();
+  }
   const pinned = asking ? (
     <DiscardQuestion onKeep={() => setAsking(false)} onDiscard={onClose} />
   ) : (

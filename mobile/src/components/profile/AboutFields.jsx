@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../common/Card';
 import { ChoiceField } from '../common/ChoiceField';
+import { Note } from '../common/Note';
 import { TextField } from '../common/TextField';
 import { UploadField } from '../media/UploadField';
 
@@ -24,9 +25,12 @@ function BioField({ control }) {
   );
 }
 
-/** Who the provider is. Children are further fields. */
-export function AboutFields({ control, children }) {
+/** Who the provider is. `stored` is the profile being edited, and children are further fields. */
+export function AboutFields({ control, stored, children }) {
   const { t } = useTranslation();
+  const type = useWatch({ control, name: 'type' });
+  const needsReview =
+    stored?.status === 'approved' && stored.type !== 'centre' && type === 'centre';
   const types = PROVIDER_TYPES.map((value) => ({ value, label: t(`provider.types.${value}`) }));
   const languages = SPOKEN.map((value) => ({ value, label: t(`provider.spoken.${value}`) }));
   return (
@@ -39,6 +43,9 @@ export function AboutFields({ control, children }) {
         label={t('provider.type')}
         options={types}
       />
+      {needsReview && (
+        <Note role="alert" icon="information-outline" message={t('provider.centreReviewed')} />
+      )}
       <TextField
         control={control}
         name="displayName"

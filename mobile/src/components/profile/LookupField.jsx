@@ -3,13 +3,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { nameIn } from '../../hooks/useRegions';
 import { classes } from '../../utils/classes';
 import { matching } from '../../utils/matching';
 import { FieldFrame, inputBox } from '../common/FieldFrame';
 import { Icon } from '../common/Icon';
-import { Input } from '../common/Input';
 import { QueryState } from '../common/QueryState';
 import { RowText } from '../common/RowText';
+import { SearchBox } from '../common/SearchBox';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 
@@ -43,17 +44,7 @@ function LookupSheet({ label, query, likely, value, onChoose, onClose }) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const rank = ({ id }) => (id === value ? 2 : Number(likely.includes(id)));
-  const search = (
-    <Input
-      aria-label={t('provider.search')}
-      placeholder={t('provider.search')}
-      value={typed}
-      onChangeText={setTyped}
-      autoCorrect={false}
-      inputMode="search"
-      className={classes(inputBox(), 'py-3')}
-    />
-  );
+  const search = <SearchBox label={t('common.search')} value={typed} onChange={setTyped} />;
   return (
     <Sheet tall title={label} toolbar={search} onClose={onClose}>
       <QueryState query={query}>
@@ -76,7 +67,7 @@ export function LookupField({ control, name, label, hint, query, likely, locked 
     fieldState: { error },
   } = useController({ control, name });
   const [open, setOpen] = useState(false);
-  const shown = query.data?.find(({ id }) => id === value)?.name ?? (value || t('provider.choose'));
+  const shown = nameIn(query, value) || t('provider.choose');
 
   function choose(id) {
     onChange(id);

@@ -18,6 +18,7 @@ import { SectionTitle } from '../../components/common/SectionTitle';
 import { Sheet } from '../../components/common/Sheet';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useProfile } from '../../hooks/useProfile';
+import { nameIn, useRegions } from '../../hooks/useRegions';
 
 function MisfitsSheet({ hours, onClose }) {
   const { t } = useTranslation();
@@ -46,6 +47,19 @@ function Hours({ hours }) {
   return (
     <>
       <MisfitsNote linked misfits={hours.misfits} />
+      {type === 'centre' && (
+        <MenuRow
+          icon="account-group-outline"
+          fill={hours.capacity === 1 ? 'amber' : 'white'}
+          label={t('availability.capacity')}
+          detail={t(
+            hours.capacity === 1 ? 'availability.raiseCapacity' : 'availability.capacityLabel',
+          )}
+          onPress={() => edit(CapacitySheet)}
+        >
+          <Pill label={String(hours.capacity)} />
+        </MenuRow>
+      )}
       <PauseCard paused={hours.paused} />
       <SectionTitle title={t('availability.weekly')} />
       {hours.rules.length === 0 && <Note icon="gesture-tap" message={t('availability.noHours')} />}
@@ -54,16 +68,7 @@ function Hours({ hours }) {
         weekStartsOn={weekStartsOn}
         onEdit={(weekday) => edit(WeekdaySheet, { weekday, weekStartsOn })}
       />
-      {type === 'centre' ? (
-        <MenuRow
-          icon="account-group-outline"
-          label={t('availability.capacity')}
-          detail={t('availability.capacityLabel')}
-          onPress={() => edit(CapacitySheet)}
-        >
-          <Pill label={String(hours.capacity)} />
-        </MenuRow>
-      ) : (
+      {type !== 'centre' && (
         <Note tint="grey" icon="account-outline" message={t('availability.oneAtATime')} />
       )}
       <SectionTitle title={t('availability.exceptions')} />
@@ -79,13 +84,16 @@ export default function AvailabilityScreen() {
   const { t } = useTranslation();
   const query = useAvailability();
   const { timeZone } = useProfile().data;
+  const zones = useRegions('timeZones');
   return (
     <Screen
       title={t('availability.title')}
-      subtitle={t('availability.zone', { timeZone: timeZone.replaceAll('_', ' ') })}
+      subtitle={nameIn(zones, timeZone)}
       onRefresh={query.refetch}
     >
-      <QueryState query={query}>{(hours) => <Hours hours={hours} />}</QueryState>
+      <QueryState warnIfOld query={query}>
+        {(hours) => <Hours hours={hours} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export default function EditProfileScreen() {
 
   return (
     <FormScreen title={t('profile.edit')} form={form} onSave={save}>
-      <AboutFields control={form.control}>
+      <AboutFields control={form.control} stored={profile}>
         <TextField
           ltr
           control={form.control}

@@ -72,7 +72,7 @@ export default function ProfileScreen({ navigation }) {
       <ReviewStatus profile={profile} />
       <ProfileCard profile={profile} onEdit={() => navigation.navigate('EditProfile')} />
       <SectionTitle title={t('qualifications.title')} />
-      <QueryState query={qualifications}>
+      <QueryState warnIfOld query={qualifications}>
         {(items) => (
           <Qualifications
             items={items}

@@ -55,7 +55,7 @@ export default function ServicesScreen() {
     <Screen title={t('services.title')} subtitle={t('services.subtitle')} onRefresh={query.refetch}>
       <BaseRateCard profile={profile} onSave={profileChanges.save} />
       <SectionTitle title={t('services.addOns')} />
-      <QueryState query={query}>
+      <QueryState warnIfOld query={query}>
         {(services) =>
           services.length > 0 ? (
             rows(services)
