@@ -1,4 +1,28 @@
+import { readFile } from 'node:fs/promises';
+
 import axe from 'axe-core';
+
+const FONTS = [
+  ['roboto', 'latin', 'U+0-5FF, U+2000-2FFF'],
+  ['noto-sans-arabic', 'arabic', 'U+600-6FF'],
+];
+
+/** From its next load the page has Android's lettering, whatever fonts this machine has. */
+export async function installPhoneFonts(page) {
+  for (const [name, script, unicodeRange] of FONTS) {
+    for (const weight of ['400', '700']) {
+      const file = `@fontsource/${name}/files/${name}-${script}-${weight}-normal.woff2`;
+      const base64 = await readFile(new URL(import.meta.resolve(file)), 'base64');
+      await page.addInitScript(
+        ({ base64: text, ...face }) => {
+          const bytes = Uint8Array.from(atob(text), (letter) => letter.charCodeAt(0));
+          document.fonts.add(new FontFace('Roboto', bytes, face));
+        },
+        { base64, weight, unicodeRange },
+      );
+    }
+  }
+}
 
 /** Sets the browser's own text size, as a person would. The app reads it when it next loads. */
 export async function setTextScale(page, scale) {
