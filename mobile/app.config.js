@@ -1,9 +1,16 @@
-const permissions = require('./permissions.config');
+const { questions, unusedOnAndroid } = require('./permissions.config');
 const colors = require('./src/theme/colors.json');
 const { version } = require('./package.json');
 
+const NAMES = { en: 'Childcare Provider', ar: 'مقدّم الرعاية' };
+
+const wordsIn = (language) => ({
+  ios: { CFBundleDisplayName: NAMES[language], ...questions[language] },
+  android: { app_name: NAMES[language] },
+});
+
 module.exports = {
-  name: 'Childcare Provider',
+  name: NAMES.en,
   slug: 'childcare-provider',
   scheme: 'childcare',
   version,
@@ -11,12 +18,12 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: 'app.childcare.provider', supportsTablet: true },
-  // A backup would carry the cached lists to another phone.
   android: {
     package: 'app.childcare.provider',
+    // A backup would carry the cached lists to another phone.
     allowBackup: false,
     permissions: ['SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: unusedOnAndroid,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/monochrome.png',
@@ -30,8 +37,9 @@ module.exports = {
     themeColor: colors.navy,
   },
   experiments: { reactCompiler: true, baseUrl: '/app' },
-  locales: { en: { ios: permissions.en }, ar: { ios: permissions.ar } },
+  locales: { en: wordsIn('en'), ar: wordsIn('ar') },
   plugins: [
+    './nativeProjects.config.js',
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 240, backgroundColor: colors.navy },
@@ -39,12 +47,12 @@ module.exports = {
     [
       'expo-camera',
       {
-        cameraPermission: permissions.en.NSCameraUsageDescription,
-        microphonePermission: permissions.en.NSMicrophoneUsageDescription,
+        cameraPermission: questions.en.NSCameraUsageDescription,
+        microphonePermission: questions.en.NSMicrophoneUsageDescription,
         barcodeScannerEnabled: false,
       },
     ],
-    ['expo-image-picker', { photosPermission: permissions.en.NSPhotoLibraryUsageDescription }],
+    ['expo-image-picker', { photosPermission: questions.en.NSPhotoLibraryUsageDescription }],
     ['expo-localization', { supportedLocales: ['en', 'ar'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
 import { Video } from 'react-native-compressor';
 
 import { press, renderScreen } from '../../../test/render';
@@ -50,10 +51,15 @@ test('a denied camera is explained, with a link to Settings, and opens once allo
   expect(screen.queryByText('Camera access is off')).toBeNull();
 });
 
-test('denied photo access is explained in Arabic too, and the library stays shut', async () => {
+test('denied photo access is explained in Arabic too; Android needs none', async () => {
   requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  launchImageLibraryAsync.mockResolvedValue({ assets: null });
   await renderScreen(<FilePicker pdfs onPicked={onPicked} />, { language: 'ar' });
   await press('المعرض');
+  if (Platform.OS === 'android') {
+    expect(requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+    return expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1);
+  }
   await screen.findByText('الوصول إلى الصور متوقف');
   await press('فتح الإعدادات');
   expect(openSettings).toHaveBeenCalledTimes(1);

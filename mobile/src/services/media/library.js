@@ -1,6 +1,9 @@
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
-export const askForLibrary = async () => (await requestMediaLibraryPermissionsAsync()).granted;
+/** Android's picker needs no permission. iOS needs one to read a video's original. */
+export const askForLibrary = async () =>
+  Platform.OS === 'android' || (await requestMediaLibraryPermissionsAsync()).granted;
 
 /** Resolves to `{uri, isVideo, seconds}`, or to nothing if the person backs out. */
 export async function chooseFromLibrary({ videos }) {
