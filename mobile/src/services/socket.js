@@ -1,4 +1,3 @@
-import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 
 import { ApiError } from '../api/ApiError';
@@ -7,6 +6,7 @@ import { SERVER_URL } from '../config/server';
 import { noteReachable, useConnectionStore } from '../stores/connection';
 import { currentSession } from '../stores/session';
 import { currentLanguage, useSettingsStore } from '../stores/settings';
+import { onForeground } from './foreground';
 
 const ACK_TIMEOUT_MS = 10_000;
 const RETRY_DELAYS_MS = [0, 1000, 3000, 10_000, 30_000];
@@ -55,11 +55,8 @@ export function keepSocketOpen() {
     refusals += 1;
   }
 
-  const foreground = AppState.addEventListener('change', (state) => {
-    if (state === 'active') connectIfDown();
-  });
   const stops = [
-    () => foreground.remove(),
+    onForeground(connectIfDown),
     onSocketEvent('connect', () => {
       refusals = 0;
       useConnectionStore.setState({ live: true });
