@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from './api/queryClient';
 import { GestureRoot } from './components/common/GestureRoot';
-import { ToastHost } from './components/common/ToastHost';
+import { Notices } from './components/common/Layer';
 import { useDirection } from './hooks/useDirection';
 import { RootNavigator } from './navigation/RootNavigator';
 import { startUp } from './services/startUp';
@@ -29,7 +29,7 @@ export function App() {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <RootNavigator />
-          <ToastHost />
+          <Notices />
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureRoot>

@@ -4,7 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { queryClient } from '../src/api/queryClient';
-import { ToastHost } from '../src/components/common/ToastHost';
+import { Notices } from '../src/components/common/Layer';
 import { i18n } from '../src/i18n/i18n';
 import { navigationRef } from '../src/services/navigator';
 import { keepTokens } from '../src/stores/session';
@@ -48,7 +48,7 @@ export async function renderScreen(element, { language = 'en', provider = {}, pa
           </Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
-      <ToastHost />
+      <Notices />
     </QueryClientProvider>,
   );
 }

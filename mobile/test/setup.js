@@ -4,6 +4,7 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 import { queryClient } from '../src/api/queryClient';
 import { i18n } from '../src/i18n/i18n';
 import { useConnectionStore } from '../src/stores/connection';
+import { useLayerStore } from '../src/stores/layers';
 import { endSession } from '../src/stores/session';
 import { useSettingsStore } from '../src/stores/settings';
 import { serve } from './memoryServer';
@@ -71,6 +72,7 @@ afterEach(async () => {
   await endSession();
   queryClient.clear();
   useConnectionStore.setState({ online: true, live: false });
+  useLayerStore.setState({ closedAt: 0 });
   useSettingsStore.setState({ language: 'en' });
   await i18n.changeLanguage('en');
 });

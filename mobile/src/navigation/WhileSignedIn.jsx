@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { AlertBanner } from '../components/notifications/AlertBanner';
 import { useChatLive } from '../hooks/useChatLive';
 import { useLiveBookings } from '../hooks/useLiveBookings';
 import { useLiveConnection } from '../hooks/useLiveConnection';
@@ -9,7 +8,7 @@ import { useProfileLive } from '../hooks/useProfileLive';
 import { notifier } from '../services/notifications/notifier';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
-/** Mounted above every screen while a provider is signed in. Each area listens from here. */
+/** Mounted while a provider is signed in. Each area listens from here. */
 export function WhileSignedIn() {
   useLiveConnection();
   useChatLive();
@@ -25,5 +24,5 @@ export function WhileSignedIn() {
     );
   }, []);
 
-  return <AlertBanner />;
+  return null;
 }

@@ -1,4 +1,4 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
+import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
 
 import { TABS } from '../config/tabs';
 
@@ -12,7 +12,11 @@ export function openWaitingScreen() {
   if (!navigationRef.getRootState().routeNames.includes('Tabs')) return;
   const { name, params } = waiting;
   waiting = null;
+  const inFront = navigationRef.getCurrentRoute();
+  // Navigating would swap the record under whatever is being typed or decided about it.
+  const showsAnother = inFront.name === name && inFront.params?.id !== params?.id;
   if (name in TABS) navigationRef.navigate('Tabs', { screen: name, params }, { pop: true });
+  else if (showsAnother) navigationRef.dispatch(StackActions.push(name, params));
   else navigationRef.navigate(name, params);
 }
 

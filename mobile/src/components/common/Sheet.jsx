@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MOST_TEXT_SCALE } from '../../theme/type';
@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { FieldScroll } from './FieldScroll';
 import { IconButton } from './IconButton';
+import { Layer } from './Layer';
 import { Note } from './Note';
 import { BAR_TEXT_SCALE, Text, TextLimit } from './Text';
 
@@ -60,14 +61,7 @@ function OpenSheet({ title, subtitle, toolbar, footer, tall, dirty, onClose, chi
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Layer transparent animationType="fade" aria-label={title} onRequestClose={close}>
       {/* The keyboard covers the home bar, so the room kept for that counts towards it. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -98,7 +92,7 @@ function OpenSheet({ title, subtitle, toolbar, footer, tall, dirty, onClose, chi
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

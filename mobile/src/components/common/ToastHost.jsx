@@ -13,7 +13,8 @@ const TONES = {
 };
 const ABOVE_TABS_AND_FOOTERS = 92;
 
-export function ToastHost() {
+/** `atTop` keeps it clear of a sheet and its keyboard. */
+export function ToastHost({ atTop }) {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
 
@@ -29,7 +30,7 @@ export function ToastHost() {
   return (
     <View
       className="pointer-events-none absolute inset-x-0 items-center px-gutter"
-      style={{ bottom: insets.bottom + ABOVE_TABS_AND_FOOTERS }}
+      style={atTop ? { top: insets.top + 8 } : { bottom: insets.bottom + ABOVE_TABS_AND_FOOTERS }}
     >
       <View
         role="alert"

@@ -2,7 +2,7 @@ import { MAX_VIDEO_SECONDS } from '@childcare/rules/media';
 import { CameraView } from 'expo-camera';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useCamera } from '../../hooks/useCamera';
 import { useFormat } from '../../hooks/useFormat';
@@ -11,6 +11,7 @@ import { Button } from '../common/Button';
 import { ChoicePills } from '../common/ChoicePills';
 import { ErrorNote } from '../common/ErrorNote';
 import { IconButton } from '../common/IconButton';
+import { Layer } from '../common/Layer';
 import { FullScreen } from './FullScreen';
 
 // In a browser expo-camera cannot record. There a phone's file dialog offers its camera for video.
@@ -75,15 +76,10 @@ export function CameraModal({ videos, onClose }) {
   const camera = useCamera(view, onClose);
   const leave = () => onClose();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('media.camera')}
-      onRequestClose={leave}
-    >
+    <Layer aria-label={t('media.camera')} onRequestClose={leave}>
       <FullScreen onClose={leave} footer={<Controls camera={camera} videos={videos} />}>
         <CameraView ref={view} style={StyleSheet.absoluteFill} {...camera.view} />
       </FullScreen>
-    </Modal>
+    </Layer>
   );
 }

@@ -1,5 +1,4 @@
-import { Modal } from 'react-native';
-
+import { Layer } from '../common/Layer';
 import { FullScreen } from './FullScreen';
 import { Picture } from './Picture';
 
@@ -7,16 +6,10 @@ import { Picture } from './Picture';
 export function PhotoViewer({ url, label, onClose }) {
   if (!url) return null;
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Layer animationType="fade" aria-label={label} onRequestClose={onClose}>
       <FullScreen onClose={onClose}>
         <Picture url={url} label={label} fit="contain" className="flex-1" />
       </FullScreen>
-    </Modal>
+    </Layer>
   );
 }

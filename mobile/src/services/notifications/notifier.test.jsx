@@ -10,7 +10,6 @@ import { phone } from '../../../test/memoryNotifications';
 import { serve } from '../../../test/memoryServer';
 import { memorySocket } from '../../../test/memorySocket';
 import { press, renderScreen } from '../../../test/render';
-import { AlertBanner } from '../../components/notifications/AlertBanner';
 import { PermissionNote } from '../../components/notifications/PermissionNote';
 import { endSession } from '../../stores/session';
 import { navigationRef, openScreen } from '../navigator';
@@ -42,12 +41,7 @@ const runBackgroundFetch = () => defineTask.mock.calls.at(-1)[1]();
 
 function SignedIn() {
   useEffect(() => notifier.register(), []);
-  return (
-    <>
-      <PermissionNote onHome />
-      <AlertBanner />
-    </>
-  );
+  return <PermissionNote onHome />;
 }
 
 async function start(options) {
