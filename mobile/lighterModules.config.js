@@ -9,6 +9,14 @@ const UNUSED = [
     imports: /\/(locales\/index|compile|serialize|deserialize|from-json-schema)\.js$/,
   },
   { within: '/node_modules/react-i18next/', imports: /\/(Icu)?Trans(WithoutContext)?\.js$/ },
+  // NativeWind loads this index, which has every component. Other code imports each by its path.
+  {
+    within: '/node_modules/react-native-web/dist/index.js',
+    imports:
+      /\/(Button|CheckBox|Clipboard|LayoutAnimation|PanResponder|Picker|ProgressBar|Share|Touchable|YellowBox)$/,
+  },
+  // XMLHttpRequest comes first in axios's list, and every browser has it.
+  { within: '/node_modules/axios/lib/adapters/', imports: /\/fetch\.js$/ },
 ];
 
 const ICON_TABLE = 'glyphmaps/MaterialCommunityIcons.json';

@@ -5,6 +5,8 @@ const { resolveLighter } = require('./lighterModules.config');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.resolveRequest = resolveLighter;
+// Escaped, an Arabic letter takes six bytes rather than two.
+config.transformer.minifierConfig.output.ascii_only = false;
 
 module.exports = withNativeWind(config, {
   input: './src/theme/global.css',

@@ -5,6 +5,14 @@ import { launchServer } from '../../server/test/support/index.js';
 import { launchBrowser } from './browser.js';
 import { openDevice } from './page.js';
 
+// Playwright counts them as visible, though the tab in front covers them.
+function ignoreTabsBehind(page) {
+  for (const method of ['getByText', 'getByLabel']) {
+    const find = page[method].bind(page);
+    page[method] = (...what) => find(...what).and(page.locator(':not([inert] *)'));
+  }
+}
+
 /** The real server with an up-to-date web build, and a browser. Options are `launchServer`'s. */
 export async function launchApp(options) {
   await buildWeb();
@@ -31,6 +39,7 @@ export async function launchApp(options) {
         assert.deepEqual(problems, []);
       });
       const page = await context.newPage();
+      ignoreTabsBehind(page);
       await page.goto(path.replace(/^\//, ''));
       return page;
     },

@@ -6,17 +6,11 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { currentSession, wipeAtSignOut } from '../stores/session';
-import { CACHE_LIFE_MS, queryClient } from './queryClient';
+import { CACHE_LIFE_MS, firstPages, queryClient } from './queryClient';
 
 const KEY = 'offline-copy';
-const KEPT_PAGES = 2;
 // Android cannot read back a row of over 2 MB, and a character can take three bytes.
 const MAX_CHARACTERS = 600_000;
-
-const firstPages = ({ pages, pageParams }) => ({
-  pages: pages.slice(0, KEPT_PAGES),
-  pageParams: pageParams.slice(0, KEPT_PAGES),
-});
 
 // A list whose last refresh failed is still the last synced copy, so its failure is left out.
 function lastSynced({ state, ...query }) {

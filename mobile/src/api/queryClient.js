@@ -5,6 +5,7 @@ import { useConnectionStore } from '../stores/connection';
 import { wipeAtSignOut } from '../stores/session';
 
 export const CACHE_LIFE_MS = 14 * DAY;
+const KEPT_PAGES = 2;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -21,5 +22,17 @@ export const queryClient = new QueryClient({
 // Online means that our server answers, which the browser's own events do not know.
 onlineManager.setEventListener(() => {});
 useConnectionStore.subscribe(({ online }) => onlineManager.setOnline(online));
+
+export const firstPages = ({ pages, pageParams }) => ({
+  pages: pages.slice(0, KEPT_PAGES),
+  pageParams: pageParams.slice(0, KEPT_PAGES),
+});
+
+// A list reopens at its top, and would otherwise fetch again every page that was once scrolled to.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'observerRemoved' || query.getObserversCount() > 0) return;
+  const { data } = query.state;
+  if (data?.pages?.length > KEPT_PAGES) query.setState({ data: firstPages(data) });
+});
 
 wipeAtSignOut(() => queryClient.clear());

@@ -2,6 +2,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Text } from 'react-native';
 
+import { renderScreen } from '../../test/render';
+import { navigationRef } from '../services/navigator';
 import { noteServerTime, useClockStore } from '../stores/clock';
 import { useNow } from './useNow';
 
@@ -33,4 +35,14 @@ test('it redraws its caller only when the step turns over', () => {
   for (let second = 0; second < 90; second += 1) act(() => jest.advanceTimersByTime(1000));
   expect(screen.getByText('09:01:00')).toBeOnTheScreen();
   expect(onRender).toHaveBeenCalledTimes(2);
+});
+
+test('it stands still behind another screen, and catches up on return', async () => {
+  await renderScreen(<Clock />);
+  act(() => navigationRef.navigate('Previous'));
+  act(() => jest.advanceTimersByTime(5000));
+  expect(screen.getByText('09:00:00', { includeHiddenElements: true })).toBeOnTheScreen();
+  act(() => navigationRef.goBack());
+  act(() => jest.advanceTimersByTime(50));
+  expect(screen.getByText('09:00:05')).toBeOnTheScreen();
 });

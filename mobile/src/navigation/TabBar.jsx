@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -7,15 +8,22 @@ import { Text } from '../components/common/Text';
 import { TABS } from '../config/tabs';
 import { useHome } from '../hooks/useHome';
 
-function Tab({ name, count, active, onPress }) {
+// Only the two tabs that change are drawn again at a tap.
+const Tab = memo(function Tab({ name, routeKey, count, active, navigation }) {
   const { t } = useTranslation();
   const label = t(`tabs.${name}`);
   const color = active ? 'orange' : 'navy-tint';
+
+  function open() {
+    const press = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!press.defaultPrevented) navigation.navigate(name);
+  }
+
   return (
     <Pressable
       role="tab"
       aria-selected={active}
-      onPress={onPress}
+      onPress={open}
       className="min-h-16 grow items-center justify-center gap-0.5 active:opacity-70"
     >
       <View>
@@ -33,16 +41,11 @@ function Tab({ name, count, active, onPress }) {
       </Text>
     </Pressable>
   );
-}
+});
 
 /** It floats clear of the edges but takes its own room, so it never covers a row or a button. */
 export function TabBar({ state, navigation, insets }) {
   const { data: home } = useHome();
-
-  function open(route) {
-    const press = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!press.defaultPrevented) navigation.navigate(route.name);
-  }
 
   return (
     <View
@@ -60,7 +63,8 @@ export function TabBar({ state, navigation, insets }) {
             name={route.name}
             count={home?.[TABS[route.name].count]}
             active={index === state.index}
-            onPress={() => open(route)}
+            routeKey={route.key}
+            navigation={navigation}
           />
         ))}
       </View>

@@ -15,6 +15,15 @@ const CONTENT = { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16 };
 // Otherwise a row that arrives at the top of the list would be held out of sight.
 const FOLLOW_THE_TOP = { autoscrollToTopThreshold: 40 };
 
+// Intl is slow on a phone, and each new page would otherwise date every earlier row again.
+const knownDays = new WeakMap();
+
+function dayKeyOf(row, when, format) {
+  if (knownDays.get(row)?.format !== format)
+    knownDays.set(row, { format, key: format.dayKey(when) });
+  return knownDays.get(row).key;
+}
+
 function withDayRows(items, dayOf) {
   return items.flatMap((item, index) => {
     const day = dayOf(item);
@@ -49,7 +58,7 @@ export function PagedList({ query, items, renderItem, header, empty, dayOf, gap 
   const format = useFormat();
   const refresh = useRefresh(query.refetch);
   const loaded = items ?? itemsOf(query.data);
-  const rows = dayOf ? withDayRows(loaded, (item) => format.dayKey(dayOf(item))) : loaded;
+  const rows = dayOf ? withDayRows(loaded, (item) => dayKeyOf(item, dayOf(item), format)) : loaded;
 
   return (
     <FlashList
