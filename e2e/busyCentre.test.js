@@ -62,6 +62,21 @@ test('accepting more than fit warns first, and gives a result for each', async (
   assert.deepEqual(await statuses(), ['accepted', 'accepted', 'requested']);
 });
 
+test('requests that arrive on a full screen come into view', async (t) => {
+  const provider = await approvedProvider(server, { capacity: 10 });
+  for (let made = 0; made < 4; made++) await requestBooking(dana, provider);
+  const page = await app.open(t, { as: provider, path: 'requests' });
+  await cardOf(page, 'Dana').first().waitFor();
+  await requestBooking(reem, provider);
+  await cardOf(page, 'Reem').waitFor();
+  const [card, title] = await Promise.all(
+    [cardOf(page, 'Reem'), page.getByRole('heading', { name: 'Requests' })].map((one) =>
+      one.boundingBox(),
+    ),
+  );
+  assert.ok(card.y > title.y, `at ${card.y}`);
+});
+
 test('a centre sees what is overdue, starts many, and completes only those ending', async (t) => {
   const provider = await approvedProvider(server, { capacity: 10 });
   const start = riyadh('2027-02-01 12:00');

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
 import { useFromClock } from '../../hooks/useNow';
@@ -13,7 +13,8 @@ import { Text } from './Text';
 
 const CONTENT = { paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16 };
 // Otherwise a row that arrives at the top of the list would be held out of sight.
-const FOLLOW_THE_TOP = { autoscrollToTopThreshold: 40 };
+// A browser ignores the threshold, so there rows are never held.
+const FOLLOW_THE_TOP = { autoscrollToTopThreshold: 40, disabled: Platform.OS === 'web' };
 
 // Intl is slow on a phone, and each new page would otherwise date every earlier row again.
 const knownDays = new WeakMap();
