@@ -105,4 +105,7 @@ test('a centre sees what is overdue, starts many, and completes only those endin
     await page.getByText(outcome).waitFor();
   }
   assert.deepEqual(await statusesOf(provider, bookings), ['active', 'completed', 'accepted']);
+  await page.getByRole('radio', { name: 'Day' }).click();
+  await cardOf(page, 'Huda').getByText('Completed').waitFor();
+  await page.getByText('At the busiest: 2 of 10 places').waitFor();
 });

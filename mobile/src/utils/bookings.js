@@ -4,8 +4,8 @@ import { DAY } from '@childcare/rules/durations';
 /** A span with its instants as numbers, which the shared rules compare. */
 export const inMilliseconds = (span) => ({
   ...span,
-  start: Date.parse(span.start),
-  end: Date.parse(span.end),
+  start: +new Date(span.start),
+  end: +new Date(span.end),
 });
 
 /** The few fields that a row shows, from a whole booking or from an outline. */
@@ -26,6 +26,9 @@ export const nightsOf = ({ start, end }, format) =>
 export const canTake = (booking, action, now) =>
   transitionRefusal(booking, action, 'provider', now) === null &&
   (action !== 'accept' || booking.acceptance?.ok === true);
+
+/** Of a timeline's bookings, those that were agreed. */
+export const isBooked = ({ status }) => status !== 'requested';
 
 export const endsAfter = ({ end }, now) => now < Date.parse(end);
 

@@ -1,4 +1,4 @@
-import { peakOf } from '@childcare/rules/capacity';
+import { occupancySteps, peakOf } from '@childcare/rules/capacity';
 import { MINUTE } from '@childcare/rules/durations';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { useHeldBookings, useTimeline } from '../../hooks/useBookings';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useSettled } from '../../hooks/useSettled';
+import { inMilliseconds, isBooked } from '../../utils/bookings';
 import { classes } from '../../utils/classes';
 import { axisAround } from '../../utils/timeAxis';
 import { Card } from '../common/Card';
@@ -21,7 +22,10 @@ import { WeekStrip } from './WeekStrip';
 function DaySummary({ axis, timeline }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { open, occupancy, capacity } = timeline;
+  const { open, capacity } = timeline;
+  // The timeline's own occupancy frees a completed booking's place, which empties a day gone by.
+  const booked = timeline.bookings.filter(isBooked).map(inMilliseconds);
+  const occupancy = occupancySteps(booked, inMilliseconds(timeline));
   const hours = open.map(({ start, end }) =>
     format.clockRange({
       start: format.time(start),
@@ -45,7 +49,11 @@ function DaySummary({ axis, timeline }) {
           </Text>
         )}
       </View>
-      <TimeChart axis={axis} timeline={timeline} summary={t('bookings.chart.daySummary')} />
+      <TimeChart
+        axis={axis}
+        timeline={{ ...timeline, occupancy }}
+        summary={t('bookings.chart.daySummary')}
+      />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useTimeline } from '../../hooks/useBookings';
 import { useFormat } from '../../hooks/useFormat';
 import { useProfile } from '../../hooks/useProfile';
+import { isBooked } from '../../utils/bookings';
 import { classes } from '../../utils/classes';
 import { joinFacts } from '../../utils/joinFacts';
 import { Button } from '../common/Button';
@@ -49,9 +50,7 @@ export function WeekStrip({ date, today, onChange }) {
   const format = useFormat();
   const { data: provider } = useProfile();
   const first = shiftDate(date, -((weekdayOf(date) - provider.weekStartsOn + 7) % 7));
-  const booked = useTimeline(first, 7).data?.bookings.filter(
-    ({ status }) => status !== 'requested',
-  );
+  const booked = useTimeline(first, 7).data?.bookings.filter(isBooked);
   const startDays = booked?.map(({ start }) => format.dayKey(start)) ?? [];
   return (
     <View className="gap-1">

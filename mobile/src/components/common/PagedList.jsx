@@ -5,6 +5,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useFromClock } from '../../hooks/useNow';
 import { itemsOf, loadNextPage } from '../../hooks/usePagedQuery';
 import { useRefresh } from '../../hooks/useRefresh';
+import { ListCell } from './ListCell';
 import { QueryState } from './QueryState';
 import { RefreshProblem } from './RefreshProblem';
 import { Spinner } from './Spinner';
@@ -81,6 +82,7 @@ export function PagedList({ query, items, renderItem, header, empty, dayOf, gap 
           )}
         </>
       }
+      CellRendererComponent={ListCell}
       ListEmptyComponent={<QueryState query={query}>{() => <StateCard {...empty} />}</QueryState>}
       ListFooterComponent={<ListEnd query={query} />}
       contentContainerStyle={CONTENT}

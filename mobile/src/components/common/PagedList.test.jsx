@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../../test/render';
+import { queryClient } from '../../api/queryClient';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useConnectionStore } from '../../stores/connection';
 import { PagedList } from './PagedList';
@@ -53,4 +54,17 @@ test('offline with nothing stored it says so, and loads on reconnecting', async 
   await screen.findByText(/not been synced/);
   act(() => useConnectionStore.setState({ online: true }));
   expect(await screen.findByText('No visits yet')).toBeOnTheScreen();
+});
+
+test('a row may report its size after the list has shrunk past it', async () => {
+  let items = ['a', 'b'].map((id) => ({ id, at: '2020-02-01T09:00:00Z' }));
+  await renderScreen(<Visits readPage={async () => ({ items, nextCursor: null })} />);
+  let cell = await screen.findByText('b');
+  while (!cell.props.onLayout) cell = cell.parent;
+  const { onLayout } = cell.props;
+
+  items = [];
+  await act(() => queryClient.invalidateQueries());
+  await screen.findByText('No visits yet');
+  expect(() => onLayout({ nativeEvent: { layout: { width: 350, height: 60 } } })).not.toThrow();
 });
