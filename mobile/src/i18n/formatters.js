@@ -1,5 +1,6 @@
 import { shiftDate } from '@childcare/rules/localDates';
 import { currencySignOf, wordMoney } from '@childcare/rules/moneyWords';
+import { tidyTyped } from '@childcare/rules/typed';
 
 import { i18n } from './i18n';
 
@@ -40,8 +41,11 @@ const twoDigits = (number) => String(number).padStart(2, '0');
 
 /** Each `when` is an instant (ISO text, Date or milliseconds) or a local "YYYY-MM-DD". */
 function calendarFormats(t, locale, timeZone) {
+  // Hermes on iOS ignores the locale's wish for Latin digits.
   const write = (when, style, inLocale = locale) =>
-    intlFormat(inLocale, isLocalDate(when) ? 'UTC' : timeZone, style).format(new Date(when));
+    tidyTyped(
+      intlFormat(inLocale, isLocalDate(when) ? 'UTC' : timeZone, style).format(new Date(when)),
+    );
   const time = (when) => write(when, 'time');
   const clockRange = ({ start, end }) => t('format.range', { start, end });
 

@@ -35,6 +35,15 @@ test('Arabic dates are Gregorian, and weekday 1 is Monday', () => {
   expect([en.weekday(1), ar.weekday(7)]).toEqual(['Monday', 'الأحد']);
 });
 
+test('an engine that answers in Arabic-Indic digits still gives Latin ones', () => {
+  const { DateTimeFormat } = Intl;
+  const engine = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) => new DateTimeFormat('ar-u-nu-arab', options));
+  expect(formattersFor('ar', 'Asia/Kuwait', 'KWD').time('2027-02-01T15:05:00Z')).toBe('18:05');
+  engine.mockRestore();
+});
+
 test('spans take the right plural', () => {
   expect([0, 45, 180, 150].map(en.duration)).toEqual(['0 min', '45 min', '3 h', '2 h 30 min']);
   expect([120, 185, 660].map(ar.duration)).toEqual(['ساعتان', '3 ساعات و5 دقائق', '11 ساعة']);

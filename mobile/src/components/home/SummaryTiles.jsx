@@ -23,7 +23,7 @@ function Tile({ icon, label, value, detail, urgent, small, onPress }) {
     <Card
       fill={urgent ? 'solidOrange' : 'cream'}
       padding="tight"
-      className={classes('gap-1', large ? 'w-full' : 'grow basis-[40%] sm:basis-[20%]')}
+      className={classes('gap-1', large ? 'w-full' : 'grow basis-[40%]')}
       aria-label={format.list([label, value, detail].filter(Boolean))}
       onPress={onPress}
     >

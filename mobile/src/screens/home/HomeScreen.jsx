@@ -2,7 +2,6 @@ import { MINUTE } from '@childcare/rules/durations';
 import { useIsFocused } from '@react-navigation/native';
 
 import { QueryState } from '../../components/common/QueryState';
-import { RefreshProblem } from '../../components/common/RefreshProblem';
 import { Screen } from '../../components/common/Screen';
 import { Agenda } from '../../components/home/Agenda';
 import { HomeBand } from '../../components/home/HomeBand';
@@ -28,8 +27,7 @@ export default function HomeScreen() {
     <Screen band={band} onRefresh={query.refetch}>
       <StatusBanner provider={provider} />
       <PermissionNote onHome inviting={provider.status !== 'draft'} />
-      {query.isRefetchError && <RefreshProblem error={query.error} onRetry={query.refetch} />}
-      <QueryState query={query}>
+      <QueryState warnIfOld query={query}>
         {(home) => (
           <>
             <SummaryTiles home={home} />

@@ -44,7 +44,7 @@ export default function BankAccountsScreen() {
 
   return (
     <Screen title={t('bank.title')} subtitle={t('bank.subtitle')} onRefresh={query.refetch}>
-      <QueryState query={query}>
+      <QueryState warnIfOld query={query}>
         {(accounts) =>
           accounts.length === 0 ? (
             <StateCard icon="bank-plus" message={t('bank.empty')} action={add} />

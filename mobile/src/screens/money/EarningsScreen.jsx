@@ -29,7 +29,7 @@ export default function EarningsScreen({ navigation }) {
   const header = (
     <>
       <PeriodStepper shown={shown} />
-      <QueryState query={earnings}>
+      <QueryState query={earnings} warnIfOld={!transactions.isRefetchError}>
         {(figures) => (
           <>
             <EarningsHero earnings={figures} />

@@ -10,7 +10,7 @@ export default function SettlementScreen({ route }) {
   const query = useSettlement(route.params.id);
   return (
     <Screen title={t('settlement.title')} onRefresh={query.refetch}>
-      <QueryState query={query}>
+      <QueryState warnIfOld query={query}>
         {(settlement) => <SettlementDetails settlement={settlement} />}
       </QueryState>
     </Screen>

@@ -10,7 +10,9 @@ export default function TransactionScreen({ route }) {
   const query = useTransaction(route.params.id);
   return (
     <Screen title={t('transactions.one')} onRefresh={query.refetch}>
-      <QueryState query={query}>{(row) => <TransactionDetails row={row} />}</QueryState>
+      <QueryState warnIfOld query={query}>
+        {(row) => <TransactionDetails row={row} />}
+      </QueryState>
     </Screen>
   );
 }

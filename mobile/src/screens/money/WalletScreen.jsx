@@ -37,7 +37,7 @@ export default function WalletScreen({ navigation }) {
 
   const header = (
     <>
-      <QueryState query={wallet}>
+      <QueryState query={wallet} warnIfOld={!settlements.isRefetchError}>
         {(balances) => (
           <>
             <WalletHero wallet={balances} />
