@@ -9,13 +9,12 @@ import {
   ok,
   sentCode,
   signIn,
+  tap,
 } from './support/index.js';
 
 const app = await launchApp();
 after(app.stop);
 const { server } = app;
-
-const tap = (page, name) => page.getByRole('button', { name }).click();
 
 /** Asks for a code on the Welcome screen, and returns the one that `target` was sent. */
 async function askForCode(page, target, typed = target) {

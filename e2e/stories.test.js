@@ -5,6 +5,7 @@ import {
   acceptedBooking,
   allItems,
   approvedProvider,
+  button,
   chooseFile,
   eventually,
   launchApp,
@@ -17,8 +18,6 @@ import {
 const app = await launchApp();
 after(app.stop);
 const { server } = app;
-
-const button = (page, name) => page.getByRole('button', { name });
 
 /** Three seconds of moving colours, filmed by the browser. */
 const filmClip = (page) =>

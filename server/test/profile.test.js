@@ -50,6 +50,15 @@ test('a time zone is stored in its usual spelling', async () => {
   }
 });
 
+test('every zone and currency is listed once, named in the reader’s language', async () => {
+  const provider = await draftProvider(server);
+  const { timeZones, currencies } = await ok(provider.get('/regions', { language: 'ar' }));
+  const nameOf = (id) => [...timeZones, ...currencies].find((entry) => entry.id === id).name;
+  assert.deepEqual(['Africa/Cairo', 'KWD'].map(nameOf), ['مصر', 'دينار كويتي']);
+  assert.equal(nameOf('America/New_York'), 'الولايات المتحدة (New York)');
+  assert.equal(new Set(timeZones.map(({ id }) => id)).size, timeZones.length);
+});
+
 test('the operator sends a profile back with a note, then approves it, all on record', async () => {
   const provider = await pendingProvider(server);
   const parent = await parentWithChildren(server);

@@ -2,6 +2,7 @@ export default {
   en: {
     availability: {
       title: 'Availability',
+      zone: 'Local time in {{place}}',
       edit: 'Edit your hours',
       opened: 'Those hours are now open',
       pause: 'Pause new requests',
@@ -50,6 +51,7 @@ export default {
   ar: {
     availability: {
       title: 'أوقات العمل',
+      zone: 'بتوقيت {{place}}',
       edit: 'تعديل ساعات العمل',
       opened: 'تم فتح هذه الساعات',
       pause: 'إيقاف الطلبات الجديدة مؤقتًا',

@@ -88,7 +88,7 @@ export default function AvailabilityScreen() {
   return (
     <Screen
       title={t('availability.title')}
-      subtitle={nameIn(zones, timeZone)}
+      subtitle={t('availability.zone', { place: nameIn(zones, timeZone) })}
       onRefresh={query.refetch}
     >
       <QueryState warnIfOld query={query}>
