@@ -21,6 +21,7 @@ function WeekdayRow({ weekday, ranges, ruled, onPress }) {
   return (
     <Pressable
       role="button"
+      aria-label={format.list([name, ...hours])}
       onPress={onPress}
       className={classes(
         'min-h-control flex-row items-center gap-2 border-line py-2 pe-2 ps-4 active:opacity-70',

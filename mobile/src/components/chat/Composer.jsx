@@ -38,15 +38,17 @@ export function Composer({ conversationId }) {
           />
         </View>
       )}
-      <View className="-ms-2 flex-row items-end">
+      <View className="-ms-2 flex-row items-end gap-2">
         <IconButton
           {...source}
+          className="-me-2"
           icon="camera-outline"
           label={t('media.camera')}
           onPress={picker.fromCamera}
         />
         <IconButton
           {...source}
+          className="-me-1"
           icon="image-outline"
           label={t('media.library')}
           onPress={picker.fromLibrary}
@@ -57,7 +59,7 @@ export function Composer({ conversationId }) {
           placeholder={t('chat.message')}
           value={text}
           onChangeText={(typed) => change({ text: typed })}
-          className="me-2 ms-1 max-h-32 min-h-touch min-w-0 flex-1 rounded-control border border-field bg-white px-3.5 py-2.5 web:[field-sizing:content]"
+          className="max-h-32 min-h-touch min-w-0 flex-1 rounded-control border border-field bg-white px-3.5 py-2.5 web:leading-snug web:[field-sizing:content]"
         />
         <IconButton
           icon="send"

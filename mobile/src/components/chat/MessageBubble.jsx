@@ -46,7 +46,7 @@ function Bubble({ message, state, photo }) {
       {photo}
       <View className={photo ? 'w-56 max-w-full px-1.5' : undefined}>
         {message.text ? (
-          <Text selectable color={own ? 'white' : 'ink'}>
+          <Text selectable align="own" color={own ? 'white' : 'ink'}>
             {message.text}
           </Text>
         ) : null}

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A label and its value, which takes a line of its own when the two do not fit on one. */
-export function DetailRow({ icon, label, value, color = 'ink', ltr }) {
+export function DetailRow({ icon, label, value, color = 'ink' }) {
   return (
     <View className="flex-row flex-wrap items-center gap-x-3">
       <View className="max-w-full flex-row items-center gap-2">
@@ -13,7 +13,7 @@ export function DetailRow({ icon, label, value, color = 'ink', ltr }) {
           {label}
         </Text>
       </View>
-      <Text variant="strong" color={color} align="end" ltr={ltr} className="max-w-full grow">
+      <Text variant="strong" color={color} align="end" className="max-w-full grow">
         {value}
       </Text>
     </View>

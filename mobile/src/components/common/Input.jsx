@@ -12,7 +12,7 @@ export function Input({ ltr, className, ...props }) {
     <TextInput
       placeholderTextColor={colors.muted}
       maxFontSizeMultiplier={MOST_TEXT_SCALE}
-      className={classes('text-ink', className)}
+      className={classes('text-ink web:outline-navy', className)}
       // Unlike Text, an input is not mirrored by the platform.
       style={{
         ...INPUT_FONT,

@@ -16,6 +16,8 @@ export const BAR_TEXT_SCALE = { top: 1.3, bottom: 1.6 };
 const ALIGNMENTS = {
   start: 'text-left web:rtl:text-right',
   center: 'text-center',
+  // For what people wrote, which may be in the other script.
+  own: '',
   end: 'text-right web:rtl:text-left',
 };
 
@@ -40,6 +42,8 @@ export function Text({
       className={classes(
         variant === 'overline' && 'uppercase',
         ALIGNMENTS[align],
+        // A shortened text is clipped to its box, and the dots under ي hang below that.
+        props.numberOfLines && '-mb-0.5 pb-0.5',
         tracked && 'tracking-widest',
         className,
       )}

@@ -42,7 +42,9 @@ export function ProfileCard({ profile, onEdit }) {
           />
         </View>
       </View>
-      <Text color={bio ? 'ink' : 'muted'}>{bio || t('profile.noBio')}</Text>
+      <Text align="own" color={bio ? 'ink' : 'muted'}>
+        {bio || t('profile.noBio')}
+      </Text>
       <DetailRow icon="briefcase-outline" label={t('profile.experience')} value={experience} />
       {languages.length > 0 && (
         <DetailRow icon="translate" label={t('profile.languages')} value={format.list(languages)} />

@@ -27,7 +27,7 @@ export function ReviewEntry({ review, onOpenBooking }) {
           </View>
         </View>
       </View>
-      {review.text ? <Text>{review.text}</Text> : null}
+      {review.text ? <Text align="own">{review.text}</Text> : null}
       <Button
         compact
         variant="secondary"

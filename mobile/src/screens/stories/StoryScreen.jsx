@@ -27,7 +27,9 @@ export default function StoryScreen({ navigation, route }) {
     <>
       {story.caption ? (
         <ScrollView className="max-h-32 grow-0">
-          <Text color="white">{story.caption}</Text>
+          <Text align="own" color="white">
+            {story.caption}
+          </Text>
         </ScrollView>
       ) : null}
       <StoryFacts story={story} />
