@@ -1,86 +1,138 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import axe from 'axe-core';
-
+import { busyCentre } from './support/busyCentre.js';
 import {
-  acceptedBooking,
-  approvedProvider,
-  completedBooking,
-  DAY,
-  HOUR,
+  button,
+  draftProvider,
+  eventually,
   launchApp,
-  linkBankAccount,
-  ok,
-  parentWithChildren,
-  requestBooking,
   screenshot,
+  sheetOf,
 } from './support/index.js';
+import { accessFaults, installPhoneFonts, layoutFaults, setTextScale } from './support/layout.js';
 
 const app = await launchApp();
 after(app.stop);
-const { server } = app;
+const { provider, ids } = await busyCentre(app.server);
 
-const services = [{ name: 'Dinner', price: 2000, unit: 'perBooking' }];
-const provider = await approvedProvider(server, { services });
-const parent = await parentWithChildren(server, 2);
-const done = await completedBooking(parent, provider, { hours: 3 });
-await ok(parent.post(`/parent/bookings/${done.id}/review`, { rating: 5, text: 'Very kind' }));
-const greeting = { clientId: 'hello', text: 'See you at ten' };
-await ok(parent.post(`/conversations/${done.conversationId}/messages`, greeting));
-await server.clock.advance(3 * DAY);
-await completedBooking(parent, provider, { hours: 2 });
-const bankAccountId = (await linkBankAccount(provider)).id;
-const settlement = await ok(provider.post('/settlements', { amount: 8000, bankAccountId }));
-const accepted = await acceptedBooking(parent, provider, { hours: 2 });
-await requestBooking(parent, provider, { start: server.clock.fromNow(4 * HOUR) });
-const request = await requestBooking(parent, provider, {
-  start: server.clock.fromNow(22 * HOUR),
-  hours: 3,
-  serviceIds: [provider.services[0].id],
-});
-const [transaction] = (await ok(provider.get('/transactions?type=earning'))).items;
-
-const FIXED_PATHS = [
-  ...['requests', 'bookings', 'chats', 'stories', 'stories/new', 'availability', 'earnings'],
-  ...['transactions', 'wallet', 'wallet/releases', 'bank-accounts', 'notifications', 'profile'],
-  ...['profile/edit', 'services', 'reviews', 'settings', 'settings/notifications'],
-];
-const PATHS = {
-  home: '',
-  request: `bookings/${request.id}`,
-  accepted: `bookings/${accepted.id}`,
-  chat: `chats/${done.conversationId}`,
-  transaction: `transactions/${transaction.id}`,
-  settlement: `settlements/${settlement.id}`,
-  ...Object.fromEntries(FIXED_PATHS.map((path) => [path.replace('/', '-'), path])),
+const byName = (...paths) =>
+  Object.fromEntries(paths.map((path) => [path.replace(/\W/g, '-') || 'home', path]));
+const LISTS = byName(
+  ...['requests', '', 'bookings', 'bookings?view=day', 'chats', 'stories', 'stories/new'],
+  ...['availability', 'earnings', 'transactions', 'wallet', 'wallet/releases', 'bank-accounts'],
+  ...['notifications', 'settings/notifications', 'profile', 'services', 'reviews'],
+);
+const RECORDS = {
+  request: `bookings/${ids.request}`,
+  accepted: `bookings/${ids.accepted}`,
+  chat: `chats/${ids.chat}`,
+  story: `stories/${ids.story}`,
+  transaction: `transactions/${ids.transaction}`,
+  settlement: `settlements/${ids.settlement}`,
+  qualification: `profile/qualification/${ids.qualification}`,
 };
+const SCREENS = { ...LISTS, ...RECORDS, ...byName('profile/edit', 'settings') };
+const SMALL_PHONE = { width: 320, height: 568 };
 
-async function faultsOn(page) {
-  await page.evaluate(axe.source);
-  return page.evaluate(async () => {
-    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
-    const faults = violations
-      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
-    const overflows = document.documentElement.scrollWidth > window.innerWidth;
-    return overflows ? [...faults, 'wider than the window'] : faults;
-  });
+/** Opens a path as the browser's history does, without loading the app again. */
+async function visit(page, path) {
+  const screen = page.getByRole('main').last();
+  const left = await screen.innerText();
+  await page.evaluate((to) => {
+    history.pushState(null, '', `/app/${to}`);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await eventually(async () => (await screen.innerText()) !== left);
+  await eventually(async () => (await page.getByRole('progressbar').count()) === 0);
 }
 
-for (const [language, width] of [
-  ['en', 390],
-  ['ar', 320],
+// A list takes a few frames to measure its rows, so only a fault that stays counts.
+const lastingFaults = (page) =>
+  eventually(async () => (await layoutFaults(page)).length === 0 && [], { timeout: 5000 }).catch(
+    () => layoutFaults(page),
+  );
+
+async function assertSound(page, screens, moreFaults = () => []) {
+  const faults = [];
+  for (const [name, path] of Object.entries(screens)) {
+    await visit(page, path);
+    const found = [...(await lastingFaults(page)), ...(await moreFaults(name))];
+    faults.push(...found.map((fault) => `${name} ${fault}`));
+  }
+  assert.deepEqual(faults, []);
+}
+
+async function open(t, { textScale = 1, prepare, ...device }) {
+  const page = await app.open(t, {
+    as: provider,
+    path: 'settings',
+    prepare: (blank) =>
+      Promise.all([installPhoneFonts(blank), setTextScale(blank, textScale), prepare?.(blank)]),
+    ...device,
+  });
+  await page.getByRole('heading', { level: 1 }).waitFor();
+  return page;
+}
+
+for (const [language, size] of [
+  ['en', { width: 390 }],
+  ['ar', SMALL_PHONE],
 ]) {
-  test(`no screen has a serious accessibility fault in ${language} at ${width} wide`, async (t) => {
-    const page = await app.open(t, { as: provider, language, width });
-    const faults = [];
-    for (const [name, path] of Object.entries(PATHS)) {
-      await page.goto(path || '.', { waitUntil: 'networkidle' });
-      await page.getByRole('heading').first().waitFor();
+  test(`every screen fits and is accessible in ${language} at ${size.width} wide`, async (t) => {
+    const page = await open(t, { language, ...size });
+    await assertSound(page, SCREENS, async (name) => {
       await screenshot(page, `${language}-${name}`);
-      faults.push(...(await faultsOn(page)).map((fault) => `${name} ${fault}`));
-    }
-    assert.deepEqual(faults, []);
+      return accessFaults(page);
+    });
   });
 }
+
+test('every screen fits a tablet', async (t) => {
+  await assertSound(await open(t, { language: 'ar', width: 768, height: 1024 }), SCREENS);
+});
+
+test('every screen fits a small phone at twice the text size', async (t) => {
+  const page = await open(t, { textScale: 2, ...SMALL_PHONE });
+  const fontSize = await page
+    .getByText('Sign out')
+    .evaluate((text) => getComputedStyle(text).fontSize);
+  assert.equal(fontSize, '30px');
+  await assertSound(page, SCREENS);
+});
+
+test('every list of a new account fits, and none of them fails', async (t) => {
+  const page = await open(t, { as: await draftProvider(app.server), ...SMALL_PHONE });
+  await assertSound(page, LISTS, () => page.getByRole('alert').allInnerTexts());
+});
+
+test('a failed call shows its cause and Retry, and no amounts', async (t) => {
+  const error = { code: 'too_fast', message: 'Refused by this test' };
+  const isData = ({ pathname }) => !/^\/(app|auth|health|socket\.io|profile)\b/.test(pathname);
+  const refuse = (call) => call.fulfill({ status: 429, json: { error } });
+  const page = await open(t, {
+    prepare: (blank) => blank.context().route(isData, refuse),
+    ...SMALL_PHONE,
+  });
+  await assertSound(page, { ...LISTS, ...RECORDS }, async () => {
+    const screen = page.getByRole('main').last();
+    return eventually(async () => {
+      const text = await screen.innerText();
+      assert.match(text, /Refused by this test\s+Retry/);
+      return text.match(/KWD\s[\d,.]+/g) ?? [];
+    });
+  });
+});
+
+test('a field and its button stay in view when the keyboard takes half the screen', async (t) => {
+  const page = await open(t, { path: 'bank-accounts', ...SMALL_PHONE });
+  await button(page, 'Add a bank account').click();
+  const field = sheetOf(page).getByRole('textbox', { name: 'IBAN' });
+  await field.click();
+  await page.setViewportSize({ width: 320, height: 310 });
+  await eventually(async () => {
+    const [iban, save] = [await field.boundingBox(), await button(page, 'Save').boundingBox()];
+    return iban.y > 0 && iban.y + iban.height <= save.y && save.y + save.height <= 310;
+  });
+  assert.deepEqual(await lastingFaults(page), []);
+});

@@ -30,9 +30,10 @@ export async function launchApp(options) {
      * A page on a new device, closed when test `t` ends; a page error or a call to another host
      * fails that test. `path` is relative to /app/. `as` is a provider to be signed in already,
      * which moves the clock a minute if that provider has only just had a code. Also takes
-     * `language`, `width`, `height` and Playwright's context options.
+     * `language`, `width`, `height`, Playwright's context options, and `prepare(page)`, which runs
+     * before the app loads.
      */
-    async open(t, { path = '', ...device } = {}) {
+    async open(t, { path = '', prepare, ...device } = {}) {
       const { context, problems } = await openDevice(browser, server, device);
       t.after(async () => {
         await context.close();
@@ -40,6 +41,7 @@ export async function launchApp(options) {
       });
       const page = await context.newPage();
       ignoreTabsBehind(page);
+      await prepare?.(page);
       await page.goto(path.replace(/^\//, ''));
       return page;
     },

@@ -7,7 +7,7 @@ const FONTS = [
   ['noto-sans-arabic', 'arabic', 'U+600-6FF'],
 ];
 
-/** From its next load the page has Android's lettering, whatever fonts this machine has. */
+/** Once loaded, the page has Android's lettering, whatever fonts this machine has. */
 export async function installPhoneFonts(page) {
   for (const [name, script, unicodeRange] of FONTS) {
     for (const weight of ['400', '700']) {
