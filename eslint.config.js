@@ -62,6 +62,12 @@ const UNTRANSLATED_TEXT = [
   `JSXAttribute[name.name=${SHOWN_PROPS}] > Literal[value=${WORDS}]`,
 ].map((selector) => ({ selector, message: 'Text comes from the catalogues: use t().' }));
 
+// Jest and browsers have these, so only a phone would notice.
+const NOT_IN_HERMES = ['toSorted', 'groupBy', 'fromAsync'].map((property) => ({
+  property,
+  message: 'Hermes lacks it.',
+}));
+
 export default defineConfig([
   { ignores: ['**/dist/', '**/.expo/', '.data*/'] },
   {
@@ -107,6 +113,11 @@ export default defineConfig([
         { property: 'distinct', message: 'Use valuesOf, which works on sharded rows too.' },
       ],
     },
+  },
+  {
+    files: ['{rules,mobile/src}/**/*.{js,jsx}'],
+    ignores: NOT_SHIPPED,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   {
     files: ['rules/**/*.js'],

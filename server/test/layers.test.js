@@ -51,7 +51,7 @@ for (const [root, files] of Object.entries({ server: SERVER_LAYERS, 'mobile/src'
   });
 }
 
-test('lint keeps the rules pure, the parts apart, and `distinct` out of transactions', async () => {
+test('lint keeps the rules pure, the parts apart, and calls out of where they would fail', async () => {
   for (const [file, code] of [
     ['rules/money.js', "import '../server/utils/ids.js';"],
     ['rules/money.js', "import 'node:fs';"],
@@ -61,6 +61,7 @@ test('lint keeps the rules pure, the parts apart, and `distinct` out of transact
     ['server/controllers/health.js', 'Booking.distinct();'],
     ['server/app.js', "import '../mobile/src/config/server.js';"],
     ['server/app.js', "export * from './test/support/index.js';"],
+    ['mobile/src/App.jsx', '[].toSorted();'],
     ['mobile/src/App.jsx', "require('../../server/app.js');"],
   ]) {
     assert.equal(await faultsIn(file, code), 1, `${file}: ${code}`);
