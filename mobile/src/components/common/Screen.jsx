@@ -60,7 +60,6 @@ export function Screen({
       {focused && <StatusBar style={band ? 'light' : 'dark'} />}
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
         <TextLimit value={BAR_TEXT_SCALE.top}>
-          {' '}
           <View
             className={band ? 'mb-2 rounded-b-bar bg-navy' : 'bg-page'}
             style={{ paddingTop: insets.top }}

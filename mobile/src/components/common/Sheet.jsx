@@ -83,7 +83,12 @@ function OpenSheet({ title, subtitle, toolbar, footer, tall, dirty, onClose, chi
           >
             <SheetHeader {...{ title, subtitle }} onClose={close} />
             {toolbar && <View className="px-gutter">{toolbar}</View>}
-            <FieldScroll contentContainerClassName="gap-4 px-gutter py-2">{children}</FieldScroll>
+            <FieldScroll
+              className={tall ? 'grow' : 'grow-0'}
+              contentContainerClassName="gap-4 px-gutter py-2"
+            >
+              {children}
+            </FieldScroll>
             {pinned && (
               <View className="gap-2 px-gutter pt-2 sm:pb-2">
                 <TextLimit value={BAR_TEXT_SCALE.bottom}>{pinned}</TextLimit>

@@ -33,7 +33,7 @@ export function SwitchRow({ label, detail, value, onChange, disabled, className,
         <Text variant="small" color="muted" className="w-full">
           {detail}
         </Text>
-      ) : null}{' '}
+      ) : null}
     </Pressable>
   );
 }

@@ -12,7 +12,6 @@ export default function WelcomeScreen() {
   return (
     <Screen>
       <View className="w-full max-w-narrow grow gap-4 self-center sm:justify-center">
-        {' '}
         <WelcomeHero brief={!editing} />
         {editing ? (
           <>
