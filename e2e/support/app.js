@@ -5,11 +5,12 @@ import { launchServer } from '../../server/test/support/index.js';
 import { launchBrowser } from './browser.js';
 import { openDevice } from './page.js';
 
-// Playwright counts them as visible, though the tab in front covers them.
-function ignoreTabsBehind(page) {
+// Tabs are drawn ahead of their first visit, so their texts would match at unforeseeable times.
+function ignoreScreensBehind(page) {
   for (const method of ['getByText', 'getByLabel']) {
     const find = page[method].bind(page);
-    page[method] = (...what) => find(...what).and(page.locator(':not([inert] *)'));
+    page[method] = (...what) =>
+      find(...what).and(page.locator(':not([aria-hidden=true] [role=main] *)'));
   }
 }
 
@@ -40,7 +41,7 @@ export async function launchApp(options) {
         assert.deepEqual(problems, []);
       });
       const page = await context.newPage();
-      ignoreTabsBehind(page);
+      ignoreScreensBehind(page);
       await prepare?.(page);
       await page.goto(path.replace(/^\//, ''));
       return page;

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
+import { TabsView } from './TabsView';
 
 const Tabs = createBottomTabNavigator();
 
@@ -27,7 +27,7 @@ export function MainTabs() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      layout={(props) => <TabsView {...props} />}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TAB_SCREENS.map(({ name, component }, index) => (

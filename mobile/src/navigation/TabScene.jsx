@@ -1,2 +1,0 @@
-/** A phone detaches the tabs that are out of sight by itself. */
-export const TabScene = ({ children }) => children;
