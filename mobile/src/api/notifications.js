@@ -1,5 +1,9 @@
 import { http } from './http';
 import { postOnce } from './postOnce';
+import { refetcherOf } from './refetchChanged';
+
+/** Brings the list and the bell up to date. */
+export const refreshInbox = refetcherOf('notifications', 'home');
 
 export const readNotifications = (params) => http.get('/notifications', { params });
 

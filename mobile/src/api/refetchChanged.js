@@ -1,3 +1,4 @@
+import { coalesce } from '../utils/coalesce';
 import { queryClient } from './queryClient';
 
 /**
@@ -15,3 +16,7 @@ export async function refetchChanged(filters) {
   });
   await Promise.all([queryClient.invalidateQueries(filters), ...again]);
 }
+
+/** A function that refetches the queries with these names. A burst of calls costs two fetches. */
+export const refetcherOf = (...names) =>
+  coalesce(() => refetchChanged({ predicate: ({ queryKey }) => names.includes(queryKey[0]) }));

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { readNotifications, sendRead } from '../api/notifications';
-import { refreshInbox } from '../services/notifications/readMarks';
+import { readNotifications, refreshInbox, sendRead } from '../api/notifications';
 import { showToast } from '../stores/toast';
 import { usePagedQuery } from './usePagedQuery';
 

@@ -1,14 +1,14 @@
-import { refetchChanged } from '../api/refetchChanged';
-import { coalesce } from '../utils/coalesce';
+import { refetcherOf } from '../api/refetchChanged';
 import { useSocketEvent } from './useSocketEvent';
 
-const OF_MONEY = ['wallet', 'transactions', 'settlements', 'earnings', 'home'];
-
-export const refreshMoney = coalesce(() =>
-  refetchChanged({ predicate: ({ queryKey }) => OF_MONEY.includes(queryKey[0]) }),
+export const refreshMoney = refetcherOf(
+  'wallet',
+  'transactions',
+  'settlements',
+  'earnings',
+  'home',
 );
-
-const refreshEarnings = coalesce(() => refetchChanged({ queryKey: ['earnings'] }));
+const refreshEarnings = refetcherOf('earnings');
 
 /** Follows completions, releases, the operator's decisions and the provider's other devices. */
 export function useMoneyLive() {

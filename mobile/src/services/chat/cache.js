@@ -1,4 +1,5 @@
 import { queryClient } from '../../api/queryClient';
+import { refetcherOf } from '../../api/refetchChanged';
 
 export const messagesKey = (conversationId) => ['messages', conversationId];
 
@@ -31,7 +32,4 @@ export const cacheReadMark = ({ conversationId, upToSeq, readerRole }) =>
   }));
 
 /** The list's order and counts, and the tab's badge. */
-export function refreshChatCounts() {
-  queryClient.invalidateQueries({ queryKey: ['conversations'] });
-  queryClient.invalidateQueries({ queryKey: ['home'] });
-}
+export const refreshChatCounts = refetcherOf('conversations', 'home');

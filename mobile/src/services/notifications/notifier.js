@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { readNotifications, sendRead, sendSeen } from '../../api/notifications';
+import { readNotifications, refreshInbox, sendRead, sendSeen } from '../../api/notifications';
 import { usePermissionStore } from '../../stores/alerts';
 import { useConnectionStore } from '../../stores/connection';
 import { currentSession, wipeAtSignOut } from '../../stores/session';
@@ -12,7 +12,7 @@ import { withdrawOutdated, withdrawRead, withdrawRequest } from './alerts';
 import { startBackgroundFetch } from './backgroundFetch';
 import { createInboxSync } from './inboxSync';
 import { checkPermission } from './permission';
-import { markReadSoon, refreshInbox, sendReadMarks } from './readMarks';
+import { markReadSoon, sendReadMarks } from './readMarks';
 import { syncReminders } from './reminders';
 import { systemAlerts } from './systemAlerts';
 import { routeInFront, targetOf } from './targets';

@@ -1,20 +1,11 @@
 import { MAX_COUNT } from '@childcare/rules/limits';
 
 import { sendRead } from '../../api/notifications';
-import { refetchChanged } from '../../api/refetchChanged';
 import { currentSession, wipeAtSignOut } from '../../stores/session';
 import { coalesce } from '../../utils/coalesce';
 
 const unsent = new Set();
 wipeAtSignOut(() => unsent.clear());
-
-/** Brings the list and the bell up to date. A burst of calls costs two fetches of each. */
-export const refreshInbox = coalesce(() =>
-  Promise.all([
-    refetchChanged({ queryKey: ['notifications'] }),
-    refetchChanged({ queryKey: ['home'] }),
-  ]),
-);
 
 export const sendReadMarks = coalesce(async () => {
   while (unsent.size > 0 && currentSession()) {
