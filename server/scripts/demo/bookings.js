@@ -11,7 +11,7 @@ const REVIEWS = [
   [3, 'الرعاية جيدة، لكن التسليم تأخر قليلًا.'],
 ];
 
-export const nth = (list, index) => list[Math.abs(index) % list.length];
+const nth = (list, index) => list[Math.abs(index) % list.length];
 
 /** The instant of a local hour, some days from `now`. */
 export const hourOfDay = (now, days, hour) =>

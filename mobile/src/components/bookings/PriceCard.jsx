@@ -22,11 +22,11 @@ function PriceLine({ label, detail, amount, variant = 'body' }) {
           {breakable(amount)}
         </Text>
       </View>
-      {detail ? (
+      {detail && (
         <Text variant="small" color="muted">
           {detail}
         </Text>
-      ) : null}
+      )}
     </View>
   );
 }

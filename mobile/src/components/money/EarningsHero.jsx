@@ -8,15 +8,18 @@ import { Hero, HeroFigure } from './Hero';
 const TRENDS = {
   more: { icon: 'trending-up', tint: 'green' },
   less: { icon: 'trending-down', tint: 'navy' },
+  behind: { icon: 'flag-outline', tint: 'navy' },
   same: { icon: 'trending-neutral', tint: 'navy' },
 };
 
-function Change({ earnings: { period, net, previous } }) {
+function Change({ earnings: { period, net, previous }, underWay }) {
   const { t } = useTranslation();
   const format = useFormat();
   if (net === 0 && previous.net === 0) return null;
   const change = net - previous.net;
-  const trend = change === 0 ? 'same' : change > 0 ? 'more' : 'less';
+  // A period that has only begun has not fallen short of a whole one.
+  const lower = underWay ? 'behind' : 'less';
+  const trend = change === 0 ? 'same' : change > 0 ? 'more' : lower;
   const label = t(`earnings.${trend}`, {
     amount: format.money(Math.abs(change)),
     before: t(`earnings.before.${period}`),
@@ -28,9 +31,10 @@ export function EarningsHero({ earnings }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { net, gross, fees, count, minutes, to, today } = earnings;
+  const underWay = to >= today;
   return (
-    <Hero label={t(to >= today ? 'earnings.netSoFar' : 'earnings.net')} amount={format.money(net)}>
-      <Change earnings={earnings} />
+    <Hero label={t(underWay ? 'earnings.netSoFar' : 'earnings.net')} amount={format.money(net)}>
+      <Change earnings={earnings} underWay={underWay} />
       <View className="flex-row flex-wrap gap-2">
         <HeroFigure label={t('earnings.gross')} value={format.money(gross)} />
         <HeroFigure label={t('earnings.fees')} value={format.money(-fees)} />

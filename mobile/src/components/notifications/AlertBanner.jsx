@@ -4,9 +4,11 @@ import { AccessibilityInfo, Animated, Platform, Pressable, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { lookOf } from '../../config/notificationKinds';
+import { navigationRef } from '../../services/navigator';
 import { notifier } from '../../services/notifications/notifier';
 import { summarise } from '../../services/notifications/summary';
-import { closeBanner, useBannerStore } from '../../stores/alerts';
+import { isListedInFront } from '../../services/notifications/targets';
+import { closeBanner, dropFromBanner, useBannerStore } from '../../stores/alerts';
 import { Countdown } from '../bookings/Countdown';
 import { IconButton } from '../common/IconButton';
 import { IconChip } from '../common/IconChip';
@@ -37,6 +39,9 @@ function Banner({ items, missed }) {
     return () => clearTimeout(timer);
   }, [items, title, body, expiresAt]);
 
+  // It would only cover the list that has just been opened to see the same thing.
+  useEffect(() => navigationRef.addListener('state', () => dropFromBanner(isListedInFront)), []);
+
   const open = () => {
     closeBanner();
     notifier.openTarget(notice.refId, notice);
@@ -49,7 +54,6 @@ function Banner({ items, missed }) {
     >
       <Pressable
         role="button"
-        aria-label={`${title}. ${body}`}
         onPress={open}
         className="flex-1 flex-row items-center gap-3 py-3 ps-3 active:opacity-70"
       >

@@ -70,6 +70,14 @@ test('weeks are the provider’s, and step back but not past today', async () =>
   expect(asked()).toEqual({ period: 'week', date: '2027-02-21' });
 });
 
+test('only a period that is over can have earned less', async () => {
+  await openEarnings();
+  await press('Week', 'radio');
+  await screen.findByText(/SAR.183\.00 more to match the week before/);
+  await press('Previous week');
+  await screen.findByText(/SAR.200\.00 less than the week before/);
+});
+
 test('the statement of the month on screen is shared as a PDF', async () => {
   await openEarnings();
   await press('Previous month');

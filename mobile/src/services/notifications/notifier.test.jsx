@@ -110,6 +110,16 @@ test('no banner for what is silenced, was done here or is on screen', async () =
   expect(screen.getByText('Message from Huda')).toBeOnTheScreen();
 });
 
+test('a request’s banner makes way once the list of requests is opened', async () => {
+  await start();
+  await arrive();
+  expect(screen.getByText('Request 2')).toBeOnTheScreen();
+  const front = jest.spyOn(navigationRef, 'getCurrentRoute').mockReturnValue({ name: 'Requests' });
+  await act(async () => navigationRef.setParams({ moved: true }));
+  front.mockRestore();
+  expect(screen.queryByText('Request 2')).toBeNull();
+});
+
 test('an absence is one summary, without what was handled meanwhile', async () => {
   await start();
   [{}, { outcome: 'accepted' }, { kind: 'message' }, { kind: 'message' }].forEach(store);
