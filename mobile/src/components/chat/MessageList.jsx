@@ -70,6 +70,7 @@ export function MessageList({ query, rows, onOpenPhoto }) {
         keyExtractor={(row) => row.id ?? row.clientId}
         renderItem={renderRow}
         initialNumToRender={15}
+        windowSize={9}
         ListFooterComponent={<ListEnd query={query} />}
         contentContainerStyle={CONTENT}
         keyboardShouldPersistTaps="handled"
