@@ -62,6 +62,13 @@ const UNTRANSLATED_TEXT = [
   `JSXAttribute[name.name=${SHOWN_PROPS}] > Literal[value=${WORDS}]`,
 ].map((selector) => ({ selector, message: 'Text comes from the catalogues: use t().' }));
 
+// Prettier writes this for a space left between two tags. A browser ignores it.
+const STRAY_SPACE = {
+  selector:
+    "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+  message: 'On a phone, text outside a Text is an error.',
+};
+
 // Jest and browsers have these, so only a phone would notice.
 const NOT_IN_HERMES = ['toSorted', 'groupBy', 'fromAsync'].map((property) => ({
   property,
@@ -93,7 +100,7 @@ export default defineConfig([
   {
     files: ['mobile/src/**/*.jsx'],
     ignores: ['**/*.test.*'],
-    rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_TEXT] },
+    rules: { 'no-restricted-syntax': ['error', ...UNTRANSLATED_TEXT, STRAY_SPACE] },
   },
   {
     files: ['{server,rules,mobile/src}/**/*.{js,jsx}'],

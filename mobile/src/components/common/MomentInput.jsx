@@ -52,7 +52,7 @@ export function MomentInput({ mode, label, value, min, max, invalid, onChange })
       role="button"
       aria-label={label}
       aria-valuetext={show(format, value)}
-      onPress={() => DateTimePickerAndroid.open(picker)}
+      onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
       className={classes(inputBox(invalid), 'justify-center active:opacity-70')}
     >
       <Text>{show(format, value)}</Text>
