@@ -50,33 +50,33 @@ export function MessageList({ query, rows, onOpenPhoto }) {
     );
   }
 
+  const status = (
+    <View className="gap-2">
+      {query.isRefetchError && <RefreshProblem error={query.error} onRetry={query.refetch} />}
+      <QueryState query={query}>
+        {() => rows.length === 0 && <StateCard icon="chat-outline" message={t('chat.sayHello')} />}
+      </QueryState>
+    </View>
+  );
+
   return (
-    <>
-      <View className="px-gutter pt-2">
-        {query.isRefetchError && <RefreshProblem error={query.error} onRetry={query.refetch} />}
-        <QueryState query={query}>
-          {() =>
-            rows.length === 0 && <StateCard icon="chat-outline" message={t('chat.sayHello')} />
-          }
-        </QueryState>
-      </View>
-      <FlatList
-        ref={list}
-        inverted
-        role="log"
-        aria-label={t('chat.messages')}
-        tabIndex={0}
-        data={rows}
-        keyExtractor={(row) => row.id ?? row.clientId}
-        renderItem={renderRow}
-        initialNumToRender={15}
-        windowSize={9}
-        ListFooterComponent={<ListEnd query={query} />}
-        contentContainerStyle={CONTENT}
-        keyboardShouldPersistTaps="handled"
-        onEndReached={() => loadNextPage(query)}
-        onEndReachedThreshold={1}
-      />
-    </>
+    <FlatList
+      ref={list}
+      inverted
+      role="log"
+      aria-label={t('chat.messages')}
+      tabIndex={0}
+      data={rows}
+      keyExtractor={(row) => row.id ?? row.clientId}
+      renderItem={renderRow}
+      initialNumToRender={15}
+      windowSize={9}
+      ListHeaderComponent={status}
+      ListFooterComponent={<ListEnd query={query} />}
+      contentContainerStyle={CONTENT}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={() => loadNextPage(query)}
+      onEndReachedThreshold={1}
+    />
   );
 }
