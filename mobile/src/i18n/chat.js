@@ -35,7 +35,7 @@ export default {
       unread: 'غير المقروءة: {{number}}',
       conversation: 'المحادثة',
       messages: 'الرسائل',
-      message: 'اكتب رسالة',
+      message: 'رسالتك',
       send: 'إرسال',
       openPhoto: 'فتح الصورة',
       removePhoto: 'إزالة الصورة',

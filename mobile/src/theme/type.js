@@ -22,4 +22,4 @@ export function fontOf({ size, line, weight }, most = MOST_TEXT_SCALE) {
 }
 
 // Under 16, Safari zooms in on a focused input. A line height would misplace its text on iOS.
-export const INPUT_FONT = fontOf({ size: 16 });
+export const INPUT_TYPE = { size: 16 };

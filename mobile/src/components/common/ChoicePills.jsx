@@ -14,7 +14,7 @@ function ChoicePill({ option, chosen, multiple, fill, onPress }) {
       className={classes(
         'min-h-touch min-w-touch max-w-full flex-row items-center justify-center rounded-card border py-1 active:opacity-70',
         chosen ? 'border-orange bg-orange' : 'border-line bg-white',
-        fill ? 'grow px-2' : 'px-4',
+        fill ? 'grow px-1' : 'px-4',
       )}
     >
       <Text variant="strong" color={chosen ? 'ink' : 'navy'} align="center" className="shrink">

@@ -1,21 +1,24 @@
+import { use } from 'react';
 import { TextInput } from 'react-native';
 
 import { useDirection } from '../../hooks/useDirection';
 import colors from '../../theme/colors.json';
-import { INPUT_FONT, MOST_TEXT_SCALE } from '../../theme/type';
+import { fontOf, INPUT_TYPE } from '../../theme/type';
 import { classes } from '../../utils/classes';
+import { TextLimit } from './Text';
 
 /** A bare text box. `ltr` is for phones, IBANs and numbers. */
 export function Input({ ltr, className, ...props }) {
   const direction = useDirection();
+  const most = use(TextLimit);
   return (
     <TextInput
       placeholderTextColor={colors.muted}
-      maxFontSizeMultiplier={MOST_TEXT_SCALE}
+      maxFontSizeMultiplier={most}
       className={classes('text-ink web:outline-navy', className)}
       // Unlike Text, an input is not mirrored by the platform.
       style={{
-        ...INPUT_FONT,
+        ...fontOf(INPUT_TYPE, most),
         textAlign: direction === 'rtl' ? 'right' : 'left',
         ...(ltr && { writingDirection: 'ltr' }),
       }}
