@@ -9,7 +9,7 @@ import { applyTransition } from './transition.js';
 import { evidenceOf } from './verdicts.js';
 
 async function requirePlace({ session, now }, provider, request) {
-  const held = await findOverlapping(provider._id, [request], HOLDING_STATUSES, { session });
+  const held = await findOverlapping(provider._id, request, HOLDING_STATUSES, session);
   const verdict = checkAcceptance(request, { provider, held, now });
   if (!verdict.ok) throw new Refusal(409, verdict.code, { details: evidenceOf(verdict) });
 }

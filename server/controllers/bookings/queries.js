@@ -1,6 +1,6 @@
 import { HOLDING_STATUSES } from '#rules/bookingStates';
 import { DAY } from '#rules/durations';
-import { joinIntervals, overlaps } from '#rules/intervals';
+import { overlaps } from '#rules/intervals';
 import { Booking, BY_DAY, BY_STATUS } from '../../models/Booking.js';
 import { found } from '../../utils/Refusal.js';
 
@@ -17,11 +17,9 @@ const OUTLINE = {
 };
 
 // Without it the driver fetches 101 rows and comes back for the rest.
-const ONE_BATCH = 10_000;
+export const ONE_BATCH = 10_000;
 
 export const ON_CALENDAR = ['requested', 'accepted', 'active', 'completed'];
-
-const asNumbers = ({ start, end }) => ({ start: +start, end: +end });
 
 export function utcDaysOf({ start, end }) {
   const first = Math.floor(start / DAY);
@@ -38,24 +36,18 @@ export const findOutlines = (filter, options) =>
     .find(filter, { projection: OUTLINE, hint: BY_STATUS, batchSize: ONE_BATCH, ...options })
     .toArray();
 
-/** Outlines of a provider's bookings in `statuses` that overlap any of `windows`. */
-export async function findOverlapping(providerId, windows, statuses, { session, exceptIds } = {}) {
-  // Comparing Dates is many times slower than comparing numbers.
-  const spans = joinIntervals(windows.map(asNumbers));
-  const utcDays = [...new Set(spans.flatMap(utcDaysOf))];
-  const onThoseDays = await findOutlines(
-    {
-      providerId,
-      utcDays: { $in: utcDays },
-      status: { $in: statuses },
-      ...(exceptIds && { _id: { $nin: exceptIds } }),
-    },
-    { hint: BY_DAY, session },
-  );
-  return onThoseDays.filter((booking) => {
-    const own = asNumbers(booking);
-    return spans.some((span) => overlaps(own, span));
-  });
+/** Matches a provider's bookings in `statuses` on the UTC days of `spans`, through BY_DAY. */
+export const onDaysOf = (providerId, spans, statuses) => ({
+  providerId,
+  utcDays: { $in: [...new Set(spans.flatMap(utcDaysOf))] },
+  status: { $in: statuses },
+});
+
+/** Outlines of a provider's bookings in `statuses` that overlap `window`. */
+export async function findOverlapping(providerId, window, statuses, session) {
+  const filter = onDaysOf(providerId, [window], statuses);
+  const onThoseDays = await findOutlines(filter, { hint: BY_DAY, session });
+  return onThoseDays.filter((booking) => overlaps(booking, window));
 }
 
 export const findHeldFrom = (providerId, now, session) =>

@@ -17,7 +17,7 @@ export async function readTimeline(actor, { date, days }) {
     start: startOfLocalDate(first, timeZone),
     end: startOfLocalDate(shiftDate(first, days), timeZone),
   };
-  const bookings = (await findOverlapping(actor.id, [window], ON_CALENDAR))
+  const bookings = (await findOverlapping(actor.id, window, ON_CALENDAR))
     .filter((booking) => statusAt(booking, now) !== 'expired')
     .sort(byStart);
   return {

@@ -1,13 +1,10 @@
-import { createAssessor, TRAVEL_MARGIN } from '#rules/acceptance';
-import { HOLDING_STATUSES } from '#rules/bookingStates';
-import { readProvider } from '../support/transactions.js';
+import { createAssessor } from '#rules/acceptance';
 import { presentSpan } from './present.js';
-import { byStart, findOverlapping } from './queries.js';
+import { byStart } from './queries.js';
+import { readSurroundings } from './surroundings.js';
 
 // A centre's full slot can involve hundreds of bookings; the first few explain it.
 const MOST_NAMED = 50;
-
-const DECIDING_FIELDS = { type: 1, status: 1, capacity: 1, timeZone: 1, availability: 1 };
 
 const nameBookings = (bookings) =>
   bookings
@@ -28,12 +25,12 @@ function presentVerdict(verdict, t) {
   return { ok, code, message: t(`errors.${code}`), ...evidenceOf(verdict) };
 }
 
-/** One small shape with numeric instants, since every pair of these gets compared. */
-const toWeigh = ({ id, parentId, status, start, end, expiresAt }, parentName, childCount) => ({
+/** A presented request in the shape of the bookings around it. */
+const outlineOf = ({ id, parent, children, status, start, end, expiresAt }) => ({
   id,
-  parentId,
-  parentName,
-  childCount,
+  parentId: parent.id,
+  parentName: parent.displayName,
+  childCount: children.length,
   status,
   start: +start,
   end: +end,
@@ -45,24 +42,10 @@ export async function addVerdicts(actor, bookings, now) {
   const requests = bookings.filter(({ status }) => status === 'requested');
   if (requests.length === 0) return;
 
-  const windows = requests.map(({ start, end }) => ({
-    start: start - TRAVEL_MARGIN,
-    end: +end + TRAVEL_MARGIN,
-  }));
-  // Another phone may accept one of these between the two reads: it must not block itself.
-  const exceptIds = requests.map(({ id }) => id);
-  const [provider, others] = await Promise.all([
-    readProvider(actor.id, DECIDING_FIELDS),
-    findOverlapping(actor.id, windows, ['requested', ...HOLDING_STATUSES], { exceptIds }),
-  ]);
-  const nearby = [
-    ...requests.map((request) =>
-      toWeigh(request, request.parent.displayName, request.children.length),
-    ),
-    ...others.map((other) => toWeigh(other, other.parentName, other.childCount)),
-  ];
-  const assess = createAssessor({ provider, nearby, now });
+  const outlines = requests.map(outlineOf);
+  const { provider, others } = await readSurroundings(actor.id, outlines);
+  const assess = createAssessor({ provider, nearby: [...outlines, ...others], now });
   requests.forEach((request, index) => {
-    request.acceptance = presentVerdict(assess(nearby[index]), actor.t);
+    request.acceptance = presentVerdict(assess(outlines[index]), actor.t);
   });
 }

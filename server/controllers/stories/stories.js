@@ -35,7 +35,7 @@ const presentStory = (story) => ({
 
 function findTodaysBookings({ _id, timeZone }, now, session) {
   const today = localDayOf(localDateOf(now, timeZone), timeZone);
-  return findOverlapping(_id, [today], [...HOLDING_STATUSES, 'completed'], { session });
+  return findOverlapping(_id, today, [...HOLDING_STATUSES, 'completed'], session);
 }
 
 export async function listAudience(actor) {

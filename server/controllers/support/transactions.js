@@ -9,7 +9,7 @@ export const SYSTEM = { role: 'system' };
 
 const queues = new AsyncLock({ maxPending: Infinity });
 
-const liveProvider = (id) => ({ _id: id, status: { $ne: 'deleted' } });
+export const liveProvider = (id) => ({ _id: id, status: { $ne: 'deleted' } });
 
 /**
  * Runs `work(unit)` in a transaction. An actor's `riders` (an idempotency receipt, an audit
