@@ -1,5 +1,6 @@
 import {
   acceptedBooking,
+  adjustBalance,
   approvedProvider,
   completedBooking,
   DAY,
@@ -49,6 +50,7 @@ export async function busyCentre(server) {
   await server.clock.advance(3 * DAY - 7 * HOUR);
   await completedBooking(other, provider, soon(2 * HOUR, 2));
   await server.clock.advance(3 * HOUR + 10 * MINUTE);
+  await adjustBalance(provider, 9_876_543_210);
   const bank = await linkBankAccount(provider, {
     holderName: provider.profile.displayName,
     bankName: 'Example Commercial Bank of the Gulf',

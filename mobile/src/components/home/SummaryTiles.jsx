@@ -15,7 +15,12 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
-function Tile({ icon, label, value, detail, urgent, small, onPress }) {
+// An amount may wrap after its currency, so its longest part has to fit a small phone's tile.
+const MOST_IN_LEAD = 11;
+const amountVariant = (amount) =>
+  amount.split(' ').some(({ length }) => length > MOST_IN_LEAD) ? 'label' : 'lead';
+
+function Tile({ icon, label, value, detail, urgent, variant = 'title', onPress }) {
   const format = useFormat();
   const large = useLargeText();
   const quiet = urgent ? 'ink' : 'muted';
@@ -34,7 +39,7 @@ function Tile({ icon, label, value, detail, urgent, small, onPress }) {
         <Icon name={icon} size={20} color={urgent ? 'ink' : 'orange-ink'} />
       </View>
       <View className="min-h-10 justify-center">
-        <Text variant={small ? 'lead' : 'title'} maxFontSizeMultiplier={1.5}>
+        <Text variant={variant} maxFontSizeMultiplier={1.5}>
           {value}
         </Text>
       </View>
@@ -55,6 +60,7 @@ export function SummaryTiles({ home }) {
   const { requestCount, nextExpiresAt, todayCount, overdueCount, unreadChats, wallet } = home;
   const urgent = ['requestCount', 'overdueCount', 'unreadChats'].find((name) => home[name] > 0);
   const inCare = childrenIn(useHeldBookings().active);
+  const balance = breakable(format.money(wallet.available));
   const minutesLeft = useFromClock(
     (now) =>
       nextExpiresAt && Math.ceil(Math.min(ANSWER_WITHIN, Date.parse(nextExpiresAt) - now) / MINUTE),
@@ -90,10 +96,10 @@ export function SummaryTiles({ home }) {
         onPress={() => navigation.navigate('Chats')}
       />
       <Tile
-        small
+        variant={amountVariant(balance)}
         icon="wallet-outline"
         label={t('home.balance')}
-        value={breakable(format.money(wallet.available))}
+        value={balance}
         detail={
           wallet.pending > 0 &&
           t('home.pending', { amount: breakable(format.money(wallet.pending)) })
