@@ -3,10 +3,14 @@ import { ageInMonths } from '#rules/localDates';
 import { localDateOf } from '#rules/zones';
 import { conversationIdOf } from '../../models/Conversation.js';
 
-/** A preset in the reader's language, followed by any free text. */
-function wordReason({ reasonCode, reason }, t) {
-  return [t(`reasons.${reasonCode}`), reason].filter(Boolean).join(': ');
-}
+/** A preset reason comes in the reader's language, followed by any free text. */
+const presentChange = ({ status, at, by, reasonCode, reason }, t) => ({
+  status,
+  at: at.toISOString(),
+  by,
+  reasonCode,
+  reason: reasonCode ? [t(`reasons.${reasonCode}`), reason].filter(Boolean).join(': ') : reason,
+});
 
 /** The fields that an action changes, given its history row without the status. */
 export function changesAfter(booking, action, row) {
@@ -26,7 +30,10 @@ const asOf = (booking, now) =>
     ? booking
     : { ...booking, ...changesAfter(booking, 'expire', expiryRowOf(booking)) };
 
-/** A booking as lists, actions and parents get it. It names no medical field and no birth date. */
+/**
+ * A booking as lists, actions and parents get it. It names no medical field and no birth date.
+ * Its many instants are text already, since JSON.stringify takes twice as long over a Date.
+ */
 export function presentBooking(stored, { t }, now = Date.now()) {
   const booking = asOf(stored, now);
   const today = localDateOf(now, booking.timeZone);
@@ -43,8 +50,8 @@ export function presentBooking(stored, { t }, now = Date.now()) {
       name,
       ageMonths: ageInMonths(birthDate, today),
     })),
-    start: booking.start,
-    end: booking.end,
+    start: booking.start.toISOString(),
+    end: booking.end.toISOString(),
     timeZone: booking.timeZone,
     minutes: booking.minutes,
     currency: booking.currency,
@@ -56,13 +63,11 @@ export function presentBooking(stored, { t }, now = Date.now()) {
     total: booking.total,
     providerNet: booking.providerNet,
     status: booking.status,
-    statusHistory: booking.statusHistory.map((row) =>
-      row.reasonCode ? { ...row, reason: wordReason(row, t) } : row,
-    ),
+    statusHistory: booking.statusHistory.map((row) => presentChange(row, t)),
     paymentStatus: booking.paymentStatus,
     reviewed: booking.reviewed ?? false,
-    expiresAt: booking.expiresAt,
-    createdAt: booking.createdAt,
+    expiresAt: booking.expiresAt.toISOString(),
+    createdAt: booking.createdAt.toISOString(),
   };
 }
 

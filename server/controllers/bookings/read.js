@@ -2,11 +2,11 @@ import { BOOKING_STATUSES, careNotesWindow } from '#rules/bookingStates';
 import { localDateOf, localDayOf } from '#rules/zones';
 import { Booking, BY_CLOSING, BY_DAY, BY_STATUS } from '../../models/Booking.js';
 import { Child } from '../../models/Child.js';
-import { presentPage, readPage } from '../support/paging.js';
+import { readPage } from '../support/paging.js';
 import { readProvider } from '../support/transactions.js';
 import { presentBooking } from './present.js';
 import { findOwnBooking, ON_CALENDAR, utcDaysOf } from './queries.js';
-import { addVerdicts } from './verdicts.js';
+import { presentWithVerdicts } from './verdicts.js';
 
 const CARE_NOTES = ['birthDate', 'allergies', 'medicalNotes', 'emergencyName', 'emergencyPhone'];
 
@@ -55,10 +55,10 @@ async function chooseList(actor, { status, segment, date, order }, now) {
 export async function listBookings(actor, query) {
   const now = new Date();
   const [filter, order] = await chooseList(actor, query, now);
-  const stored = await readPage(Booking, { providerId: actor.id, ...filter }, query, order);
-  const page = presentPage(stored, (booking) => presentBooking(booking, actor, now));
-  await addVerdicts(actor, page.items, now);
-  return page;
+  const own = { providerId: actor.id, ...filter };
+  const options = { ...order, projection: { utcDays: 0 } };
+  const { rows, nextCursor } = await readPage(Booking, own, query, options);
+  return { items: await presentWithVerdicts(actor, rows, now), nextCursor };
 }
 
 /** For the repeat of an action, which like the action itself carries no medical data. */
@@ -77,13 +77,13 @@ async function addCareNotes(children) {
 /** The one way in which a provider gets a child's medical and emergency data. */
 export async function readBookingInFull(actor, { id }) {
   const now = new Date();
-  const booking = presentBooking(await findOwnBooking(actor, id), actor, now);
+  const stored = await findOwnBooking(actor, id);
+  const [booking] = await presentWithVerdicts(actor, [stored], now);
   const { open, closesAt } = careNotesWindow(booking, now);
   if (open) await addCareNotes(booking.children);
-  await addVerdicts(actor, [booking], now);
   return {
     ...booking,
-    date: localDateOf(booking.start, booking.timeZone),
+    date: localDateOf(stored.start, stored.timeZone),
     careNotes: { open, closesAt: closesAt && new Date(closesAt) },
   };
 }

@@ -1,5 +1,5 @@
 import { createAssessor } from '#rules/acceptance';
-import { presentSpan } from './present.js';
+import { presentBooking, presentSpan } from './present.js';
 import { byStart } from './queries.js';
 import { readSurroundings } from './surroundings.js';
 
@@ -25,27 +25,31 @@ function presentVerdict(verdict, t) {
   return { ok, code, message: t(`errors.${code}`), ...evidenceOf(verdict) };
 }
 
-/** A presented request in the shape of the bookings around it. */
-const outlineOf = ({ id, parent, children, status, start, end, expiresAt }) => ({
-  id,
-  parentId: parent.id,
+/** A stored request in the shape of the bookings around it. */
+const outlineOf = ({ _id, parentId, parent, childCount, status, start, end, expiresAt }) => ({
+  id: _id,
+  parentId,
   parentName: parent.displayName,
-  childCount: children.length,
+  childCount,
   status,
   start: +start,
   end: +end,
   expiresAt: +expiresAt,
 });
 
-/** Adds `acceptance` to the requests among presented bookings. */
-export async function addVerdicts(actor, bookings, now) {
+/** A provider's stored bookings as they are sent, the waiting ones with their `acceptance`. */
+export async function presentWithVerdicts(actor, stored, now) {
+  const bookings = stored.map((booking) => presentBooking(booking, actor, now));
   const requests = bookings.filter(({ status }) => status === 'requested');
-  if (requests.length === 0) return;
+  if (requests.length === 0) return bookings;
 
-  const outlines = requests.map(outlineOf);
+  const outlines = stored
+    .filter((_, index) => bookings[index].status === 'requested')
+    .map(outlineOf);
   const { provider, others } = await readSurroundings(actor.id, outlines);
   const assess = createAssessor({ provider, nearby: [...outlines, ...others], now });
   requests.forEach((request, index) => {
     request.acceptance = presentVerdict(assess(outlines[index]), actor.t);
   });
+  return bookings;
 }
