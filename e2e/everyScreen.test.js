@@ -35,6 +35,9 @@ const RECORDS = {
 const SCREENS = { ...LISTS, ...RECORDS, ...byName('profile/edit', 'settings') };
 const SMALL_PHONE = { width: 320, height: 568 };
 
+const isData = ({ pathname }) => !/^\/(app|auth|health|socket\.io|profile)\b/.test(pathname);
+const amountsIn = (text) => text.match(/KWD\s[\d,.]+/g) ?? [];
+
 /** Opens a path as the browser's history does, without loading the app again. */
 async function visit(page, path) {
   const screen = page.getByRole('main').last();
@@ -44,8 +47,10 @@ async function visit(page, path) {
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
   await eventually(async () => (await screen.innerText()) !== left);
-  await eventually(async () => (await page.getByRole('progressbar').count()) === 0);
 }
+
+const hasLoaded = (page) =>
+  eventually(async () => (await page.getByRole('progressbar').count()) === 0);
 
 // A list takes a few frames to measure its rows, so only a fault that stays counts.
 const lastingFaults = (page) =>
@@ -53,10 +58,11 @@ const lastingFaults = (page) =>
     () => layoutFaults(page),
   );
 
-async function assertSound(page, screens, moreFaults = () => []) {
+async function assertSound(page, screens, moreFaults = () => [], isReady = hasLoaded) {
   const faults = [];
   for (const [name, path] of Object.entries(screens)) {
     await visit(page, path);
+    await isReady(page);
     const found = [...(await lastingFaults(page)), ...(await moreFaults(name))];
     faults.push(...found.map((fault) => `${name} ${fault}`));
   }
@@ -88,8 +94,12 @@ for (const [language, size] of [
   });
 }
 
-test('every screen fits a tablet', async (t) => {
-  await assertSound(await open(t, { language: 'ar', width: 768, height: 1024 }), SCREENS);
+test('every screen fits a tablet, and is readable once the device turns dark', async (t) => {
+  const page = await open(t, { language: 'ar', width: 768, height: 1024 });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const groundOf = (screen) => getComputedStyle(screen).backgroundColor;
+  assert.equal(await page.getByRole('main').last().evaluate(groundOf), 'rgb(10, 18, 32)');
+  await assertSound(page, SCREENS, () => accessFaults(page));
 });
 
 test('every screen fits a small phone at twice the text size', async (t) => {
@@ -106,9 +116,38 @@ test('every list of a new account fits, and none of them fails', async (t) => {
   await assertSound(page, LISTS, () => page.getByRole('alert').allInnerTexts());
 });
 
+test('a screen that waits for its data says so, and shows no amounts', async (t) => {
+  const page = await open(t, {
+    prepare: (blank) => blank.context().route(isData, () => {}),
+    ...SMALL_PHONE,
+  });
+  const screen = page.getByRole('main').last();
+  // While they load, one booking looks like another.
+  const { accepted, ...records } = RECORDS;
+  await assertSound(
+    page,
+    { ...LISTS, ...records },
+    async () => amountsIn(await screen.innerText()),
+    () => screen.getByText('Loading…').first().waitFor(),
+  );
+});
+
+test('offline, every screen fits under its banner and none of them fails', async (t) => {
+  const page = await open(t, { language: 'ar', ...SMALL_PHONE });
+  await assertSound(page, SCREENS);
+  await page.context().setOffline(true);
+  const { story, ...withBanner } = SCREENS;
+  const banner = page.getByRole('main').last().getByRole('status').getByText('تُعرض آخر نسخة');
+  await assertSound(
+    page,
+    withBanner,
+    () => page.getByRole('alert').allInnerTexts(),
+    () => banner.waitFor().then(() => hasLoaded(page)),
+  );
+});
+
 test('a failed call shows its cause and Retry, and no amounts', async (t) => {
   const error = { code: 'too_fast', message: 'Refused by this test' };
-  const isData = ({ pathname }) => !/^\/(app|auth|health|socket\.io|profile)\b/.test(pathname);
   const refuse = (call) => call.fulfill({ status: 429, json: { error } });
   const page = await open(t, {
     prepare: (blank) => blank.context().route(isData, refuse),
@@ -119,7 +158,7 @@ test('a failed call shows its cause and Retry, and no amounts', async (t) => {
     return eventually(async () => {
       const text = await screen.innerText();
       assert.match(text, /Refused by this test\s+Retry/);
-      return text.match(/KWD\s[\d,.]+/g) ?? [];
+      return amountsIn(text);
     });
   });
 });

@@ -1,5 +1,5 @@
 const { questions, unusedOnAndroid } = require('./permissions.config');
-const colors = require('./src/theme/colors.json');
+const { fixed: colors } = require('./src/theme/colors.json');
 const { version } = require('./package.json');
 
 const NAMES = { en: 'Childcare Provider', ar: 'مقدّم الرعاية' };
@@ -16,7 +16,7 @@ module.exports = {
   version,
   icon: './assets/icon.png',
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.childcare.provider', supportsTablet: true },
   android: {
     package: 'app.childcare.provider',

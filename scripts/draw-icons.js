@@ -7,9 +7,8 @@ import sharp from 'sharp';
 import { ROOT } from './lib/run.js';
 
 const ASSETS = join(ROOT, 'mobile/assets');
-const { navy, orange, cream, white } = JSON.parse(
-  await readFile(join(ROOT, 'mobile/src/theme/colors.json')),
-);
+const { fixed, light } = JSON.parse(await readFile(join(ROOT, 'mobile/src/theme/colors.json')));
+const { navy, orange, cream, white } = { ...fixed, ...light };
 
 // A house that shelters a heart, on a grid of 100 around the origin.
 const mark = (house, heart) => `

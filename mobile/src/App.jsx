@@ -9,11 +9,14 @@ import { Notices } from './components/common/Layer';
 import { useDirection } from './hooks/useDirection';
 import { RootNavigator } from './navigation/RootNavigator';
 import { startUp } from './services/startUp';
+import { Scheme } from './theme/palette';
+import { useDeviceScheme } from './theme/useDeviceScheme';
 
 SplashScreen.preventAutoHideAsync();
 
 export function App() {
   const direction = useDirection();
+  const scheme = useDeviceScheme();
   const [started, setStarted] = useState(false);
 
   useEffect(() => {
@@ -28,8 +31,10 @@ export function App() {
     <GestureRoot dir={direction} style={{ flex: 1 }}>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
-          <RootNavigator />
-          <Notices />
+          <Scheme value={scheme}>
+            <RootNavigator />
+            <Notices />
+          </Scheme>
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureRoot>

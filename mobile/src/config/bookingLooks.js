@@ -1,7 +1,7 @@
 /** How each status is drawn: its pill's tint, its icon, and its bar on the day calendar. */
 export const STATUS_LOOKS = {
   requested: { tint: 'amber', icon: 'timer-sand', bar: 'bg-orange' },
-  accepted: { tint: 'navy', icon: 'calendar-check-outline', bar: 'bg-navy' },
+  accepted: { tint: 'navy', icon: 'calendar-check-outline', bar: 'bg-navy-ink' },
   active: { tint: 'green', icon: 'play-circle-outline', bar: 'bg-green' },
   completed: { tint: 'violet', icon: 'check-all', bar: 'bg-field' },
   rejected: { tint: 'red', icon: 'close-circle-outline' },

@@ -6,18 +6,13 @@ import { useDirection } from '../hooks/useDirection';
 import { useStage } from '../hooks/useStage';
 import StartingScreen from '../screens/signIn/StartingScreen';
 import { navigationRef, openWaitingScreen } from '../services/navigator';
-import colors from '../theme/colors.json';
+import { usePalette } from '../theme/palette';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { ONBOARDING, STACK_SCREENS, WELCOME } from './screens';
 import { WhileSignedIn } from './WhileSignedIn';
 
 const Stack = createNativeStackNavigator();
-
-const THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.navy, background: colors.page },
-};
 
 const SCREENS_OF_STAGE = {
   signedOut: [WELCOME],
@@ -30,11 +25,12 @@ export function RootNavigator() {
   const { t } = useTranslation();
   const direction = useDirection();
   const stage = useStage();
+  const { page: background } = usePalette();
 
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={THEME}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       linking={linking}
       direction={direction}
       documentTitle={{ formatter: () => t('common.appName') }}

@@ -12,7 +12,7 @@ import { useHome } from '../hooks/useHome';
 const Tab = memo(function Tab({ name, routeKey, count, active, navigation }) {
   const { t } = useTranslation();
   const label = t(`tabs.${name}`);
-  const color = active ? 'orange' : 'navy-tint';
+  const color = active ? 'orange' : 'on-navy';
 
   function open() {
     const press = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });

@@ -4,7 +4,7 @@ export const TINTS = {
   amber: { box: 'border-amber-line bg-amber-tint', color: 'amber' },
   red: { box: 'border-red-line bg-red-tint', color: 'red' },
   violet: { box: 'border-violet-line bg-violet-tint', color: 'violet' },
-  navy: { box: 'border-navy-line bg-navy-tint', color: 'navy' },
+  navy: { box: 'border-navy-line bg-navy-tint', color: 'navy-ink' },
   orange: { box: 'border-orange-tint bg-orange-tint', color: 'orange-ink' },
   grey: { box: 'border-line bg-page', color: 'muted' },
 };

@@ -11,7 +11,7 @@ export function PauseCard({ paused }) {
   const online = useOnline();
   const pausing = usePauseRequests();
   return (
-    <Card padding="tight" fill={paused ? 'amber' : 'white'} className="gap-2">
+    <Card padding="tight" fill={paused ? 'amber' : 'plain'} className="gap-2">
       <SwitchRow
         label={t('availability.pause')}
         detail={t('availability.pauseHint')}

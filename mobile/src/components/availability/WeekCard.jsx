@@ -43,7 +43,7 @@ function WeekdayRow({ weekday, ranges, ruled, onPress }) {
           {ranges.map(({ start, end }) => (
             <View
               key={start}
-              className="absolute inset-y-0 rounded-full bg-navy"
+              className="absolute inset-y-0 rounded-full bg-navy-ink"
               style={placeOn(WHOLE_DAY, { start: minutesOfClock(start), end: minutesOfClock(end) })}
             />
           ))}

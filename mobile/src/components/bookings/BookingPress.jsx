@@ -6,7 +6,7 @@ import { Icon } from '../common/Icon';
 
 export function SelectionMark({ chosen }) {
   const name = chosen ? 'checkbox-marked-circle' : 'checkbox-blank-circle-outline';
-  return <Icon name={name} size={28} color={chosen ? 'navy' : 'field'} />;
+  return <Icon name={name} size={28} color={chosen ? 'navy-ink' : 'field'} />;
 }
 
 /** Opens a booking over the current screen, or ticks it while a `selection` is being made. */

@@ -24,7 +24,7 @@ function EmergencyCall({ name, phone }) {
       className="min-h-control flex-row items-center gap-3 rounded-control border border-navy-line bg-navy-tint px-4 py-2 active:opacity-70"
     >
       <View className="flex-1">
-        <Text variant="small" color="navy">
+        <Text variant="small" color="navy-ink">
           {t('bookings.care.emergency')}
         </Text>
         {name ? <Text variant="strong">{name}</Text> : null}

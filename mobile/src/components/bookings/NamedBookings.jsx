@@ -12,7 +12,7 @@ import { Text } from '../common/Text';
 import { BookingPress } from './BookingPress';
 
 const SHOWN_AT_FIRST = 3;
-const BOX = 'flex-row items-center gap-2 rounded-box border border-line bg-white px-3 py-1.5';
+const BOX = 'flex-row items-center gap-2 rounded-box border border-line bg-card px-3 py-1.5';
 
 export function NamedBooking({ booking, linked, remark, children }) {
   const { day, hours, ending } = useSpanText(booking);

@@ -12,7 +12,7 @@ import { Text } from '../common/Text';
 const SWATCHES = {
   open: 'bg-green-line',
   closed: 'bg-line',
-  booked: 'bg-navy',
+  booked: 'bg-navy-ink',
   request: 'bg-orange',
   clash: 'bg-danger',
 };
@@ -97,7 +97,7 @@ export function TimeChart({ axis, timeline, request, clashes = [], summary }) {
         <View className={classes('h-14 overflow-hidden rounded-lg', SWATCHES.closed)}>
           {bars(timeline.open, classes('top-0', SWATCHES.open))}
           {axis.ticks.map((tick) => (
-            <Mark key={tick} axis={axis} at={tick} className="inset-y-0 w-px bg-white" />
+            <Mark key={tick} axis={axis} at={tick} className="inset-y-0 w-px bg-card" />
           ))}
           {bars(timeline.occupancy, SWATCHES.booked, (step) => ({ height: heightOf(step) }))}
           {request && bars([request], 'top-0 border-x-2 border-orange')}

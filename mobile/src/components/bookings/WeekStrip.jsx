@@ -37,7 +37,7 @@ function DayButton({ date, count, chosen, isToday, onPress }) {
         {Number(date.slice(8))}
       </Text>
       <View className={classes('min-w-5 rounded-full px-1', count > 0 && 'bg-orange')}>
-        <Text variant="caption" align="center" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" color="on-orange" align="center" maxFontSizeMultiplier={1.2}>
           {count > 0 ? count : '\u00a0'}
         </Text>
       </View>

@@ -48,7 +48,7 @@ export function ChatRow({ conversation, onPress }) {
   return (
     <Card
       padding="row"
-      fill={unread ? 'unread' : 'white'}
+      fill={unread ? 'unread' : 'plain'}
       className="flex-row items-center gap-3"
       onPress={onPress}
     >

@@ -59,7 +59,7 @@ export function Composer({ conversationId }) {
           placeholder={t('chat.message')}
           value={text}
           onChangeText={(typed) => change({ text: typed })}
-          className="max-h-32 min-h-touch min-w-0 flex-1 rounded-control border border-field bg-white px-3 py-2.5 web:leading-snug web:[field-sizing:content]"
+          className="max-h-32 min-h-touch min-w-0 flex-1 rounded-control border border-field bg-card px-3 py-2.5 web:leading-snug web:[field-sizing:content]"
         />
         <IconButton
           icon="send"

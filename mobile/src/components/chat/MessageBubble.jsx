@@ -32,7 +32,7 @@ function Bubble({ message, state, photo }) {
   const { t } = useTranslation();
   const format = useFormat();
   const own = Boolean(state);
-  const quiet = own ? 'navy-line' : 'muted';
+  const quiet = own ? 'on-navy' : 'muted';
   return (
     <View
       className={classes(

@@ -18,7 +18,7 @@ export function Avatar({ name = '', url, size = 44, always }) {
     >
       <Text
         variant="strong"
-        color="navy"
+        color="navy-ink"
         align="center"
         allowFontScaling={false}
         style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}

@@ -7,12 +7,12 @@ import { Spinner } from './Spinner';
 import { Text } from './Text';
 
 const VARIANTS = {
-  primary: { box: 'border-orange bg-orange', color: 'ink' },
-  navy: { box: 'border-navy bg-navy', color: 'white' },
-  secondary: { box: 'border-field bg-white', color: 'navy' },
+  primary: { box: 'border-orange bg-orange', color: 'on-orange' },
+  navy: { box: 'border-navy-ink bg-navy', color: 'white' },
+  secondary: { box: 'border-field bg-card', color: 'navy-ink' },
   danger: { box: 'border-danger bg-danger', color: 'white' },
   dangerSoft: { box: 'border-red-line bg-red-tint', color: 'red' },
-  link: { box: 'border-transparent bg-transparent', color: 'navy' },
+  link: { box: 'border-transparent bg-transparent', color: 'navy-ink' },
 };
 const DISABLED = { box: 'border-line bg-page', color: 'muted' };
 

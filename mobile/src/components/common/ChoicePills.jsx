@@ -13,11 +13,16 @@ function ChoicePill({ option, chosen, multiple, fill, onPress }) {
       onPress={onPress}
       className={classes(
         'min-h-touch min-w-touch max-w-full flex-row items-center justify-center rounded-card border py-1 active:opacity-70',
-        chosen ? 'border-orange bg-orange' : 'border-line bg-white',
+        chosen ? 'border-orange bg-orange' : 'border-line bg-card',
         fill ? 'grow px-1' : 'px-4',
       )}
     >
-      <Text variant="strong" color={chosen ? 'ink' : 'navy'} align="center" className="shrink">
+      <Text
+        variant="strong"
+        color={chosen ? 'on-orange' : 'navy-ink'}
+        align="center"
+        className="shrink"
+      >
         {option.label}
       </Text>
     </Pressable>

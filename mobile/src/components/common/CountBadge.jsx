@@ -14,7 +14,7 @@ export function CountBadge({ count, label, className }) {
         className,
       )}
     >
-      <Text variant="caption" align="center" ltr maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="on-orange" align="center" ltr maxFontSizeMultiplier={1.3}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 export const inputBox = (error) =>
   classes(
-    'min-h-control rounded-control border bg-white px-4',
+    'min-h-control rounded-control border bg-card px-4',
     error ? 'border-danger' : 'border-field',
   );
 

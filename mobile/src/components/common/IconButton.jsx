@@ -6,9 +6,9 @@ import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 
 const VARIANTS = {
-  outline: { box: 'border-line bg-white', color: 'navy' },
-  plain: { box: 'border-transparent bg-transparent', color: 'navy' },
-  primary: { box: 'border-orange bg-orange', color: 'ink' },
+  outline: { box: 'border-line bg-card', color: 'navy-ink' },
+  plain: { box: 'border-transparent bg-transparent', color: 'navy-ink' },
+  primary: { box: 'border-orange bg-orange', color: 'on-orange' },
   onNavy: { box: 'border-navy-raised bg-navy-raised', color: 'white' },
   danger: { box: 'border-transparent bg-transparent', color: 'red' },
 };

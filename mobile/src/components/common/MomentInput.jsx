@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Platform, Pressable, View } from 'react-native';
 
 import { useFormat } from '../../hooks/useFormat';
-import colors from '../../theme/colors.json';
+import { usePalette } from '../../theme/palette';
 import { classes } from '../../utils/classes';
 import { inputBox } from './FieldFrame';
 import { Text } from './Text';
@@ -24,6 +24,7 @@ const MODES = {
 /** The platform's own picker for a `time` ("HH:mm") or a `date` ("YYYY-MM-DD"). */
 export function MomentInput({ mode, label, value, min, max, invalid, onChange }) {
   const format = useFormat();
+  const colors = usePalette();
   const { toDate, toText, show } = MODES[mode];
   const picker = {
     mode,
@@ -42,7 +43,7 @@ export function MomentInput({ mode, label, value, min, max, invalid, onChange })
           accessibilityLabel={label}
           display="compact"
           locale={format.locale}
-          accentColor={colors.navy}
+          accentColor={colors['navy-ink']}
         />
       </View>
     );

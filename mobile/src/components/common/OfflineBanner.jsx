@@ -12,7 +12,7 @@ export function OfflineBanner() {
     <View
       role="status"
       aria-live="polite"
-      className="mx-gutter my-1 flex-row flex-wrap items-center gap-x-2 rounded-box bg-ink px-3 py-2"
+      className="mx-gutter my-1 flex-row flex-wrap items-center gap-x-2 rounded-box bg-slate px-3 py-2"
     >
       <Icon name="cloud-off-outline" size={18} color="white" />
       <Text variant="label" color="white">

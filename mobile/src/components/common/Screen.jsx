@@ -54,10 +54,10 @@ export function Screen({
   return (
     <View
       role="main"
-      className={classes('flex-1', footer ? 'bg-white' : 'bg-page')}
+      className={classes('flex-1', footer ? 'bg-card' : 'bg-page')}
       style={{ paddingBottom: inTabs ? 0 : insets.bottom }}
     >
-      {focused && <StatusBar style={band ? 'light' : 'dark'} />}
+      {focused && <StatusBar style={band ? 'light' : 'auto'} />}
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
         <TextLimit value={BAR_TEXT_SCALE.top}>
           <View
@@ -82,7 +82,7 @@ export function Screen({
           <View className={classes(COLUMN, 'flex-1')}>{children}</View>
         )}
         {footer && (
-          <View className="border-t border-line bg-white">
+          <View className="border-t border-line bg-card">
             <View className={classes(COLUMN, 'gap-2 px-gutter py-3')}>
               <TextLimit value={BAR_TEXT_SCALE.bottom}>{footer}</TextLimit>
             </View>

@@ -18,7 +18,7 @@ export function SearchBox({ label, value, onChange }) {
         className={classes(inputBox(), 'py-3')}
       />
       {value === '' && (
-        <View className="pointer-events-none absolute end-4 bg-white">
+        <View className="pointer-events-none absolute end-4 bg-card">
           <Icon name="magnify" color="muted" />
         </View>
       )}

@@ -66,7 +66,7 @@ function OpenSheet({ title, subtitle, toolbar, footer, tall, dirty, onClose, chi
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        className="flex-1 bg-ink/50"
+        className="flex-1 bg-scrim"
       >
         <View
           className="flex-1 justify-end sm:justify-center sm:pb-6"
@@ -76,7 +76,7 @@ function OpenSheet({ title, subtitle, toolbar, footer, tall, dirty, onClose, chi
           <View
             onAccessibilityEscape={close}
             className={classes(
-              'w-full shrink self-center rounded-t-bar bg-white sm:max-w-narrow sm:rounded-b-bar',
+              'w-full shrink self-center rounded-t-bar bg-card sm:max-w-narrow sm:rounded-b-bar',
               tall && 'h-[720px]',
             )}
             style={{ paddingBottom: insets.bottom + 12 }}

@@ -7,7 +7,7 @@ import { Text } from './Text';
 /** Stands where content would be. `action` is `{label, onPress}`. */
 export function StateCard({ icon, message, action, loading, failed }) {
   return (
-    <Card fill={failed ? 'red' : 'white'} className="items-center gap-3 sm:py-12">
+    <Card fill={failed ? 'red' : 'plain'} className="items-center gap-3 sm:py-12">
       {loading ? (
         <Spinner size="large" />
       ) : (

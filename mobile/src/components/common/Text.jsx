@@ -3,7 +3,7 @@ import { Text as NativeText } from 'react-native';
 
 import { useDirection } from '../../hooks/useDirection';
 import { useLargeText } from '../../hooks/useLargeText';
-import colors from '../../theme/colors.json';
+import { usePalette } from '../../theme/palette';
 import { fontOf, MOST_TEXT_SCALE, TYPE } from '../../theme/type';
 import { breakable } from '../../utils/breakable';
 import { classes } from '../../utils/classes';
@@ -36,6 +36,7 @@ export function Text({
   // Tracking would pull Arabic's joined letters apart.
   const tracked = useDirection() === 'ltr' && variant === 'overline';
   const most = Math.min(maxFontSizeMultiplier, use(TextLimit));
+  const colors = usePalette();
   const large = useLargeText();
   return (
     <NativeText

@@ -8,8 +8,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const TONES = {
-  success: { box: 'bg-ink', icon: 'check-circle-outline', shownMs: 3500 },
-  error: { box: 'bg-red', icon: 'alert-circle-outline', shownMs: 7000 },
+  success: { box: 'bg-slate', icon: 'check-circle-outline', shownMs: 3500 },
+  error: { box: 'bg-danger', icon: 'alert-circle-outline', shownMs: 7000 },
 };
 const ABOVE_TABS_AND_FOOTERS = 92;
 

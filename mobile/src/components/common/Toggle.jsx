@@ -1,16 +1,17 @@
 import { Switch, View } from 'react-native';
 
-import colors from '../../theme/colors.json';
+import { usePalette } from '../../theme/palette';
 
 /** The picture of a switch; SwitchRow takes the taps. */
 export function Toggle({ value, disabled }) {
+  const colors = usePalette();
   return (
     <View aria-hidden pointerEvents="none">
       <Switch
         value={value}
         disabled={disabled}
-        thumbColor={colors.white}
-        trackColor={{ false: colors.field, true: colors.navy }}
+        thumbColor={colors.card}
+        trackColor={{ false: colors.field, true: colors['navy-ink'] }}
       />
     </View>
   );

@@ -8,11 +8,11 @@ export function Toggle({ value, disabled }) {
     <View
       className={classes(
         'h-7 w-12 flex-row rounded-full p-1',
-        value ? 'justify-end bg-navy' : 'bg-field',
+        value ? 'justify-end bg-navy-ink' : 'bg-field',
         disabled && 'opacity-40',
       )}
     >
-      <View className="h-5 w-5 rounded-full bg-white" />
+      <View className="h-5 w-5 rounded-full bg-card" />
     </View>
   );
 }

@@ -14,7 +14,7 @@ export function HomeBand({ provider, children }) {
     <View className="flex-row items-center gap-3">
       <Avatar name={provider.displayName} url={provider.photoUrl} size={52} />
       <View className="flex-1">
-        <Text variant="small" color="navy-line">
+        <Text variant="small" color="on-navy">
           {format.date(now, 'longDay')}
         </Text>
         <Text

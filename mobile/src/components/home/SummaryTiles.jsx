@@ -23,7 +23,7 @@ const amountVariant = (amount) =>
 function Tile({ icon, label, value, detail, urgent, variant = 'title', onPress }) {
   const format = useFormat();
   const large = useLargeText();
-  const quiet = urgent ? 'ink' : 'muted';
+  const quiet = urgent ? 'on-orange' : 'muted';
   return (
     <Card
       fill={urgent ? 'solidOrange' : 'cream'}
@@ -36,10 +36,10 @@ function Tile({ icon, label, value, detail, urgent, variant = 'title', onPress }
         <Text variant="label" color={quiet} className="flex-1">
           {label}
         </Text>
-        <Icon name={icon} size={20} color={urgent ? 'ink' : 'orange-ink'} />
+        <Icon name={icon} size={20} color={urgent ? 'on-orange' : 'orange-ink'} />
       </View>
       <View className="min-h-10 justify-center">
-        <Text variant={variant} maxFontSizeMultiplier={1.5}>
+        <Text variant={variant} color={urgent ? 'on-orange' : 'ink'} maxFontSizeMultiplier={1.5}>
           {value}
         </Text>
       </View>

@@ -20,12 +20,12 @@ export function TransferBar({ label, progress }) {
         <Text variant="small" color="muted" className="shrink">
           {label}
         </Text>
-        <Text variant="label" color="navy" ltr>
+        <Text variant="label" color="navy-ink" ltr>
           {percent}%
         </Text>
       </View>
       <View className="h-1.5 flex-row overflow-hidden rounded-full bg-line">
-        <View className="bg-navy" style={{ width: `${percent}%` }} />
+        <View className="bg-navy-ink" style={{ width: `${percent}%` }} />
       </View>
     </View>
   );

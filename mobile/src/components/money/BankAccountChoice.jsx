@@ -20,7 +20,7 @@ export function BankAccountChoice({ control, accounts }) {
               key={account.id}
               role="radio"
               aria-checked={chosen}
-              fill={chosen ? 'unread' : 'white'}
+              fill={chosen ? 'unread' : 'plain'}
               padding="row"
               onPress={() => field.onChange(account.id)}
             >

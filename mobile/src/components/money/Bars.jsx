@@ -40,7 +40,7 @@ export function Bars({ bars, chosen, label, onChoose }) {
               <View
                 className={classes(
                   'w-2/3 rounded-t-md',
-                  index === chosen ? 'bg-orange' : value > 0 ? 'bg-navy' : 'bg-line',
+                  index === chosen ? 'bg-orange' : value > 0 ? 'bg-navy-ink' : 'bg-line',
                 )}
                 style={{ height: STUB + (value / highest) * (HEIGHT - STUB) }}
               />

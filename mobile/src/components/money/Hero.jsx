@@ -16,7 +16,7 @@ export function Hero({ label, amount, children }) {
   return (
     <Card fill="solidNavy" className="gap-3">
       <View accessible role="group" aria-label={`${label} ${amount}`}>
-        <Text variant="overline" color="navy-line">
+        <Text variant="overline" color="on-navy">
           {label}
         </Text>
         <Text variant={variantFor(amount)} color="white" maxFontSizeMultiplier={1.3}>
@@ -37,14 +37,14 @@ export function HeroFigure({ label, value, detail }) {
       aria-label={[label, value, detail].filter(Boolean).join(' ')}
       className="min-w-[48%] max-w-full grow rounded-box bg-navy-raised px-3 py-2"
     >
-      <Text variant="small" color="navy-line">
+      <Text variant="small" color="on-navy">
         {label}
       </Text>
       <Text variant="strong" color="white">
         {value}
       </Text>
       {detail ? (
-        <Text variant="small" color="navy-line">
+        <Text variant="small" color="on-navy">
           {detail}
         </Text>
       ) : null}

@@ -57,7 +57,7 @@ export function SettlementDetails({ settlement }) {
     <>
       <Hero label={t('settlement.amount')} amount={money(amount)}>
         <Pill label={t(`settlement.status.${status}`)} className="self-start" {...look} />
-        <Text variant="small" color="navy-line">
+        <Text variant="small" color="on-navy">
           {t(`settlement.meaning.${status}`)}
         </Text>
       </Hero>

@@ -53,7 +53,7 @@ export function TransactionDetails({ row }) {
         {kind === 'earning' && (
           <Pill label={t(`wallet.${bucket}`)} className="self-start" {...BUCKET_LOOKS[bucket]} />
         )}
-        <Text variant="small" color="navy-line">
+        <Text variant="small" color="on-navy">
           {t(`transactions.why.${kind}`)}
         </Text>
       </Hero>

@@ -32,7 +32,7 @@ function Shortfall({ wallet: { available, minimum }, reachedAt }) {
     >
       <View
         aria-hidden
-        className="h-2 flex-row overflow-hidden rounded-full border border-amber-line bg-white"
+        className="h-2 flex-row overflow-hidden rounded-full border border-amber-line bg-card"
       >
         <View className="bg-amber" style={{ flex: Math.max(0, available) / minimum }} />
       </View>

@@ -50,7 +50,7 @@ function Banner({ items, missed }) {
   return (
     <View
       role="alert"
-      className="flex-row items-center rounded-card border-2 border-orange bg-white pe-1 shadow-banner"
+      className="flex-row items-center rounded-card border-2 border-orange bg-card pe-1 shadow-banner"
     >
       <Pressable
         role="button"

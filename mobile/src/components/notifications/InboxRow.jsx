@@ -27,14 +27,14 @@ export function InboxRow({ item, onOpen, onRead }) {
   const { icon, tint } = lookOf(item);
 
   return (
-    <Card role="article" aria-label={title} fill={read ? 'white' : 'unread'} padding="none">
+    <Card role="article" aria-label={title} fill={read ? 'plain' : 'unread'} padding="none">
       <Pressable
         role="button"
         onPress={() => onOpen(item)}
         className="flex-row items-center gap-3 px-3 py-2.5 active:opacity-70"
       >
         {!large && (
-          <View className="rounded-control bg-white p-1">
+          <View className="rounded-control bg-card p-1">
             <IconChip icon={icon} tint={tint} size={38} />
           </View>
         )}

@@ -39,7 +39,7 @@ export function CodeCells({ control, label, onComplete }) {
       aria-hidden
       className={classes(
         'min-h-control flex-1 justify-center rounded-box',
-        isFocused ? 'border-2 border-navy' : resting,
+        isFocused ? 'border-2 border-navy-ink' : resting,
       )}
     >
       <Text variant="heading" align="center" maxFontSizeMultiplier={1.4}>

@@ -19,7 +19,7 @@ export function WelcomeHero({ brief }) {
       <Text role="heading" aria-level={1} variant={brief ? 'heading' : 'title'} color="white">
         {t(brief ? 'signIn.codeTitle' : 'signIn.headline')}
       </Text>
-      {!brief && <Text color="navy-tint">{t('signIn.pitch')}</Text>}
+      {!brief && <Text color="on-navy">{t('signIn.pitch')}</Text>}
     </Card>
   );
 }

@@ -50,7 +50,7 @@ function Hours({ hours }) {
       {type === 'centre' && (
         <MenuRow
           icon="account-group-outline"
-          fill={hours.capacity === 1 ? 'amber' : 'white'}
+          fill={hours.capacity === 1 ? 'amber' : 'plain'}
           label={t('availability.capacity')}
           detail={t(
             hours.capacity === 1 ? 'availability.raiseCapacity' : 'availability.capacityLabel',
