@@ -45,3 +45,15 @@ test('the other tabs are drawn ahead, and the keyboard does not reach them', asy
     return reached.length > 0 && !reached.includes(true);
   });
 });
+
+test('screens whose code failed to arrive open at a retry, on the linked one', async (t) => {
+  const page = await app.open(t, {
+    as: await approvedProvider(app.server),
+    path: 'requests',
+    prepare: (blank) => blank.context().route(/signedInScreens/, (call) => call.abort()),
+  });
+  await page.getByText('This screen could not be opened.').waitFor();
+  await page.context().unrouteAll();
+  await button(page, 'Retry').click();
+  await page.getByRole('tab', { name: 'Requests', selected: true }).waitFor();
+});

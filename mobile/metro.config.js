@@ -1,10 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const { resolveLighter } = require('./lighterModules.config');
-
 const config = getDefaultConfig(__dirname);
-config.resolver.resolveRequest = resolveLighter;
 // Escaped, an Arabic letter takes six bytes rather than two.
 config.transformer.minifierConfig.output.ascii_only = false;
 

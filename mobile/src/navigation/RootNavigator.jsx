@@ -5,20 +5,24 @@ import { useTranslation } from 'react-i18next';
 import { useDirection } from '../hooks/useDirection';
 import { useStage } from '../hooks/useStage';
 import StartingScreen from '../screens/signIn/StartingScreen';
+import WelcomeScreen from '../screens/signIn/WelcomeScreen';
 import { navigationRef, openWaitingScreen } from '../services/navigator';
 import { usePalette } from '../theme/palette';
+import { guarded } from './guarded';
+import { LazyScreen } from './LazyScreen';
 import { linking } from './linking';
-import { MainTabs } from './MainTabs';
-import { ONBOARDING, STACK_SCREENS, WELCOME } from './screens';
+import { STACK_PATHS } from './paths';
 import { WhileSignedIn } from './WhileSignedIn';
 
 const Stack = createNativeStackNavigator();
 
+const lazily = (...names) => names.map((name) => ({ name, component: LazyScreen }));
+
 const SCREENS_OF_STAGE = {
-  signedOut: [WELCOME],
+  signedOut: [{ name: 'Welcome', component: WelcomeScreen }],
   starting: [{ name: 'Starting', component: StartingScreen }],
-  onboarding: [ONBOARDING],
-  signedIn: [{ name: 'Tabs', component: MainTabs }, ...STACK_SCREENS],
+  onboarding: lazily('Onboarding'),
+  signedIn: lazily('Tabs', ...Object.keys(STACK_PATHS)),
 };
 
 export function RootNavigator() {
@@ -40,6 +44,7 @@ export function RootNavigator() {
       {/* A link to a screen of a later stage is kept, and opened when that stage comes. */}
       <Stack.Navigator
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenLayout={guarded}
         screenOptions={{ headerShown: false }}
       >
         {SCREENS_OF_STAGE[stage].map(({ name, component }) => (

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,11 +40,9 @@ export function TabsView({ state, descriptors, navigation }) {
   return (
     <View className="flex-1">
       <View className="flex-1">
-        <BottomTabBarHeightContext value={0}>
-          {state.routes.map(({ key }, index) => (
-            <Scene key={key} focused={index === state.index} descriptor={descriptors[key]} />
-          ))}
-        </BottomTabBarHeightContext>
+        {state.routes.map(({ key }, index) => (
+          <Scene key={key} focused={index === state.index} descriptor={descriptors[key]} />
+        ))}
       </View>
       <TabBar state={state} navigation={navigation} insets={insets} />
     </View>

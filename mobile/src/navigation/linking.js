@@ -1,9 +1,7 @@
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { ONBOARDING, STACK_SCREENS, TAB_SCREENS, WELCOME } from './screens';
-
-const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+import { ENTRY_PATHS, STACK_PATHS, TAB_PATHS } from './paths';
 
 export const linking = {
   prefixes: [createURL('/'), 'childcare://'],
@@ -11,9 +9,6 @@ export const linking = {
     path: Platform.OS === 'web' ? 'app' : undefined,
     // A link opens over the tabs, so that Back has somewhere to go.
     initialRouteName: 'Tabs',
-    screens: {
-      Tabs: { screens: pathsOf(TAB_SCREENS) },
-      ...pathsOf([...STACK_SCREENS, WELCOME, ONBOARDING]),
-    },
+    screens: { Tabs: { screens: TAB_PATHS }, ...STACK_PATHS, ...ENTRY_PATHS },
   },
 };

@@ -1,10 +1,9 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { use } from 'react';
 import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TABS } from '../../config/tabs';
 import { useRefresh } from '../../hooks/useRefresh';
 import { classes } from '../../utils/classes';
 import { FieldScroll } from './FieldScroll';
@@ -49,7 +48,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   // The tab bar lies below a tab's screen and keeps clear of the home bar itself.
-  const inTabs = use(BottomTabBarHeightContext) !== undefined;
+  const inTabs = useRoute().name in TABS;
 
   return (
     <View

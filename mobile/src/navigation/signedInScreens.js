@@ -1,0 +1,23 @@
+// One part of the web build: the bundler adds whatever two parts share to the first load.
+export { default as Availability } from '../screens/availability/AvailabilityScreen';
+export { default as BookingDetail } from '../screens/bookings/BookingDetailScreen';
+export { default as Conversation } from '../screens/chat/ConversationScreen';
+export { default as BankAccounts } from '../screens/money/BankAccountsScreen';
+export { default as Earnings } from '../screens/money/EarningsScreen';
+export { default as Releases } from '../screens/money/ReleasesScreen';
+export { default as Settlement } from '../screens/money/SettlementScreen';
+export { default as Transaction } from '../screens/money/TransactionScreen';
+export { default as Transactions } from '../screens/money/TransactionsScreen';
+export { default as Wallet } from '../screens/money/WalletScreen';
+export { default as NotificationSettings } from '../screens/notifications/NotificationSettingsScreen';
+export { default as Notifications } from '../screens/notifications/NotificationsScreen';
+export { default as EditProfile } from '../screens/profile/EditProfileScreen';
+export { default as Profile } from '../screens/profile/ProfileScreen';
+export { default as Qualification } from '../screens/profile/QualificationScreen';
+export { default as Reviews } from '../screens/profile/ReviewsScreen';
+export { default as Services } from '../screens/profile/ServicesScreen';
+export { default as Settings } from '../screens/settings/SettingsScreen';
+export { default as Onboarding } from '../screens/signIn/OnboardingScreen';
+export { default as NewStory } from '../screens/stories/NewStoryScreen';
+export { default as Story } from '../screens/stories/StoryScreen';
+export { MainTabs as Tabs } from './MainTabs';
