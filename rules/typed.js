@@ -6,12 +6,11 @@ const SPACERS = /[\s\u2010-\u2015\u2212-]/g;
 
 export const isBlank = (text) => text.replace(INVISIBLE, '').trim() === '';
 
+export const westernDigits = (text) =>
+  text.replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) & 0xf));
+
 /** Typed or pasted text with ASCII digits and nothing invisible. */
-export const tidyTyped = (text) =>
-  text
-    .replace(INVISIBLE, '')
-    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) & 0xf))
-    .trim();
+export const tidyTyped = (text) => westernDigits(text.replace(INVISIBLE, '')).trim();
 
 /** For codes, phones and IBANs, which people group with spaces and dashes. */
 export const compactTyped = (text) => tidyTyped(text).replace(SPACERS, '');

@@ -1,3 +1,4 @@
+import { westernDigits } from '@childcare/rules/typed';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -7,8 +8,21 @@ import { FieldFrame, inputBox } from './FieldFrame';
 import { Input } from './Input';
 import { Text } from './Text';
 
-/** Other props go to the Input. `suffix` is for a unit. */
-export function TextField({ control, name, label, hint, suffix, multiline, className, ...input }) {
+/**
+ * Other props go to the Input. `suffix` is for a unit. `grouped` is for phones and IBANs, whose
+ * groups would be drawn in reverse order if they stayed in Arabic digits.
+ */
+export function TextField({
+  control,
+  name,
+  label,
+  hint,
+  suffix,
+  grouped,
+  multiline,
+  className,
+  ...input
+}) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -28,7 +42,7 @@ export function TextField({ control, name, label, hint, suffix, multiline, class
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={String(value ?? '')}
-          onChangeText={onChange}
+          onChangeText={(text) => onChange(grouped ? westernDigits(text) : text)}
           onBlur={onBlur}
           multiline={multiline}
           textAlignVertical={multiline ? 'top' : 'center'}

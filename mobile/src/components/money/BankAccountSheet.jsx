@@ -33,6 +33,7 @@ export function BankAccountSheet({ onSave, onClose }) {
       <TextField control={control} name="bankName" label={t('bank.bankName')} />
       <TextField
         ltr
+        grouped
         control={control}
         name="iban"
         label={t('bank.iban')}

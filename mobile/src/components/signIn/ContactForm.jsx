@@ -23,6 +23,7 @@ export function ContactForm({ initial = '', onSubmit }) {
     <Card className="gap-4">
       <TextField
         ltr
+        grouped
         control={form.control}
         name="target"
         label={t('signIn.contact')}

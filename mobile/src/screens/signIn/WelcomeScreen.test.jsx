@@ -47,6 +47,12 @@ test.each([
   ]);
 });
 
+test('a number typed in Arabic digits is shown in Western ones, which keep their order', async () => {
+  serve(ROUTES);
+  await askForCode('٠٥٠ ١٢٣ ٤٥٦٧');
+  expect(await screen.findByText('050 123 4567')).toBeOnTheScreen();
+});
+
 test('a wrong code is refused inline, and typing on starts a new one', async () => {
   serve(ROUTES);
   await askForCode('0501234567');
