@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { wipeAtSignOut } from './session';
 
-const NO_BANNER = { items: [], missed: false };
+const NO_BANNER = { items: [], missed: false, shownAt: 0 };
 
 /** The notices of the one banner. `missed` makes it the summary of an absence. */
 export const useBannerStore = create(() => NO_BANNER);
@@ -12,6 +12,7 @@ export const addToBanner = (items, missed = false) =>
   useBannerStore.setState((banner) => ({
     items: [...banner.items, ...items],
     missed: banner.missed || missed,
+    shownAt: Date.now(),
   }));
 
 export const closeBanner = () => useBannerStore.setState(NO_BANNER);

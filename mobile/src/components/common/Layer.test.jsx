@@ -18,16 +18,35 @@ function Steps() {
   );
 }
 
-test('a toast and an alert show once, over what is open', async () => {
-  await renderScreen(<Steps />);
-  await screen.findByText('Step 1');
+const showToastAndAlert = () =>
   act(() => {
     showToast('Saved');
     addToBanner([{ kind: 'message', title: 'Message from Huda', body: 'Hello' }]);
   });
+
+test('a toast and an alert show once, over what is open', async () => {
+  await renderScreen(<Steps />);
+  await screen.findByText('Step 1');
+  showToastAndAlert();
   for (const text of ['Saved', 'Message from Huda']) {
     expect(within(screen.UNSAFE_getByType(Modal)).getByText(text)).toBe(screen.getByText(text));
   }
+});
+
+test('opening another gives a toast and an alert no more time', async () => {
+  await renderScreen(<Steps />);
+  await screen.findByText('Step 1');
+  jest.useFakeTimers();
+  const noticesAfter = (ms) => {
+    act(() => jest.advanceTimersByTime(ms));
+    return screen.queryAllByText(/Saved|Message from Huda/).length;
+  };
+  showToastAndAlert();
+  const counts = [noticesAfter(2000)];
+  await press('Step 1');
+  counts.push(...[1000, 1000, 1500].map(noticesAfter));
+  jest.useRealTimers();
+  expect(counts).toEqual([2, 2, 1, 0]);
 });
 
 test('it steps aside for another screen, and comes back as it was', async () => {

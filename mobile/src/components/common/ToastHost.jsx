@@ -21,7 +21,7 @@ export function ToastHost({ atTop }) {
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, TONES[toast.tone].shownMs);
+    const timer = setTimeout(hideToast, toast.shownAt + TONES[toast.tone].shownMs - Date.now());
     return () => clearTimeout(timer);
   }, [toast]);
 

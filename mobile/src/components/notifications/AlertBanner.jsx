@@ -27,17 +27,19 @@ function SlideIn({ children }) {
   return <Animated.View style={{ transform: [{ translateY }] }}>{children}</Animated.View>;
 }
 
-function Banner({ items, missed }) {
+function Banner({ items, missed, shownAt }) {
   const { t } = useTranslation();
   const notice = summarise(items, missed);
   const { title, body, expiresAt } = notice;
   const { icon, tint } = lookOf(notice) ?? MIXED;
+  // Counted from the last arrival, because each sheet that opens or closes draws the banner anew.
+  const closesAt = shownAt + (expiresAt ? REQUEST_SHOWN_MS : SHOWN_MS);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
-    const timer = setTimeout(closeBanner, expiresAt ? REQUEST_SHOWN_MS : SHOWN_MS);
+    const timer = setTimeout(closeBanner, closesAt - Date.now());
     return () => clearTimeout(timer);
-  }, [items, title, body, expiresAt]);
+  }, [title, body, closesAt]);
 
   // It would only cover the list that has just been opened to see the same thing.
   useEffect(() => navigationRef.addListener('state', () => dropFromBanner(isListedInFront)), []);
