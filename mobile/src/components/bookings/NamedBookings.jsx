@@ -54,7 +54,9 @@ export function NamedBooking({ booking, linked, remark, children }) {
 export function NamedBookings({ bookings, linked, remarkOf }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? bookings : bookings.slice(0, SHOWN_AT_FIRST);
+  // One more row takes no more room than the button that would hide it.
+  const few = bookings.length <= SHOWN_AT_FIRST + 1;
+  const shown = showsAll || few ? bookings : bookings.slice(0, SHOWN_AT_FIRST);
   return (
     <View className="gap-2">
       {shown.map((booking) => (

@@ -15,7 +15,8 @@ const TRENDS = {
 function Change({ earnings: { period, net, previous }, underWay }) {
   const { t } = useTranslation();
   const format = useFormat();
-  if (net === 0 && previous.net === 0) return null;
+  // After a period of nothing, the change would only repeat the figure above it.
+  if (previous.net === 0) return null;
   const change = net - previous.net;
   // A period that has only begun has not fallen short of a whole one.
   const lower = underWay ? 'behind' : 'less';

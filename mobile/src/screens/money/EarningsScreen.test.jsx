@@ -25,14 +25,14 @@ function earningsFor({ params: { period, date } }) {
   }));
   const net = buckets.reduce((sum, bucket) => sum + bucket.net, 0);
   const figures = { net, gross: 32000, fees: 4800, count: 3, minutes: 480 };
-  return { period, ...range, today: '2027-02-28', ...figures, buckets, previous: { net: 20000 } };
+  return { period, ...range, today: '2027-02-28', ...figures, buckets };
 }
 
-async function openEarnings(language) {
+async function openEarnings(language, previous = { net: 20000 }) {
   // Still 27 February in UTC.
   noteServerTime(Date.parse('2027-02-27T22:00:00Z'));
   const calls = serve({
-    'GET /earnings': earningsFor,
+    'GET /earnings': (call) => ({ ...earningsFor(call), previous }),
     'GET /earnings/expected': { net: 6800, count: 2 },
     'GET /transactions': { items: [], nextCursor: null },
     'GET /statements/2027-01.html': '<p>January</p>',
@@ -68,6 +68,12 @@ test('weeks are the provider’s, and step back but not past today', async () =>
   expect(screen.getByRole('button', { name: 'Next week' })).toBeDisabled();
   await press('Previous week');
   expect(asked()).toEqual({ period: 'week', date: '2027-02-21' });
+});
+
+test('a first month is compared with nothing', async () => {
+  await openEarnings('en', { net: 0 });
+  await screen.findByText(/^SAR.272\.00$/);
+  expect(screen.queryByText(/the month before/)).toBeNull();
 });
 
 test('only a period that is over can have earned less', async () => {
