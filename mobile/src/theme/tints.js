@@ -6,5 +6,6 @@ export const TINTS = {
   violet: { box: 'border-violet-line bg-violet-tint', color: 'violet' },
   navy: { box: 'border-navy-line bg-navy-tint', color: 'navy-ink' },
   orange: { box: 'border-orange-tint bg-orange-tint', color: 'orange-ink' },
+  solidOrange: { box: 'border-orange bg-orange', color: 'on-orange' },
   grey: { box: 'border-line bg-page', color: 'muted' },
 };

@@ -11,7 +11,7 @@ export function WelcomeHero({ brief }) {
   return (
     <Card fill="solidNavy" className="mt-2 gap-3">
       <View className="flex-row items-center gap-3">
-        <IconChip always icon="home-heart" size={52} />
+        <IconChip always icon="home-heart" tint="solidOrange" size={52} />
         <Text variant="overline" color="orange" className="flex-1">
           {t('common.appName')}
         </Text>
