@@ -1,7 +1,8 @@
 import { holdsPlace } from '#rules/bookingStates';
 import { Booking } from '../../models/Booking.js';
 import { postBookingOutcome } from '../money/ledger.js';
-import { notify, recordOutcome } from '../notifications/notify.js';
+import { recordOutcome } from '../notifications/inbox.js';
+import { notify } from '../notifications/notify.js';
 import { changesAfter } from './present.js';
 
 /** Tells both sides' devices, and stores a notification for whoever did not cause the change. */
@@ -42,7 +43,7 @@ export async function applyTransition(unit, provider, booking, action, row) {
   unit.update(Booking, { _id: booking._id }, { $set: changes });
 
   const changed = { ...booking, ...changes };
-  if (booking.status === 'requested') recordOutcome(unit, changed);
+  if (booking.status === 'requested') await recordOutcome(unit, changed);
   await postBookingOutcome(unit, provider, changed);
   await announceBooking(unit, provider, changed);
   return changed;

@@ -31,6 +31,11 @@ export async function listNotifications(actor, query) {
   };
 }
 
+function lowerUnread(unit, count) {
+  const { id, role } = unit.actor;
+  unit.update(INBOX_OWNERS[role], { _id: id }, { $inc: { 'inbox.unread': -count } });
+}
+
 /** Marks the actor's notifications that match `filter` as read, or all without one. */
 export async function markReadWhere(unit, filter) {
   const { actor, session } = unit;
@@ -42,8 +47,7 @@ export async function markReadWhere(unit, filter) {
     { session },
   );
   if (modifiedCount === 0) return;
-  const fewer = { $inc: { 'inbox.unread': -modifiedCount } };
-  unit.update(INBOX_OWNERS[actor.role], { _id: actor.id }, fewer);
+  lowerUnread(unit, modifiedCount);
   unit.emit(actor.id, 'notification:read', ids ? { ids } : { all: true });
 }
 
@@ -51,6 +55,20 @@ export async function markReadWhere(unit, filter) {
 export function markNotificationsRead(actor, { ids, refId, all }) {
   const chosen = ids ? { _id: { $in: ids } } : { refId };
   return transact(actor, (unit) => markReadWhere(unit, all ? undefined : chosen));
+}
+
+/**
+ * Marks a request's notification with the status that it left `requested` for. A provider who
+ * answered it has also read it.
+ */
+export async function recordOutcome(unit, { _id, status, providerId }) {
+  const answered = unit.actor.id === providerId;
+  const before = await Notification.collection.findOneAndUpdate(
+    { _id },
+    { $set: { outcome: status, ...(answered && { read: true }) }, $unset: { textDueAt: true } },
+    { session: unit.session, projection: { read: 1 } },
+  );
+  if (answered && before?.read === false) lowerUnread(unit, 1);
 }
 
 /** `seenSeq` never goes back, nor past the newest notification, which would silence later ones. */

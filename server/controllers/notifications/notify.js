@@ -45,7 +45,3 @@ export async function notify(unit, recipient, notice, { insist = false } = {}) {
   });
   unit.emit(recipient.id, 'notification:new', notification);
 }
-
-/** Marks a request's notification with the status that it left `requested` for. */
-export const recordOutcome = (unit, { _id, status }) =>
-  unit.update(Notification, { _id }, { $set: { outcome: status }, $unset: { textDueAt: true } });

@@ -105,15 +105,13 @@ function register() {
       return currentInbox().receive(item).then(reportSeen);
     }),
     on('notification:read', (which) => Promise.all([refreshInbox(), withdrawRead(which)])),
-    on('booking:changed', ({ id, status }) => {
-      // A request's notification has its booking's id, and answering it is as good as reading it.
-      if (status === 'accepted' || status === 'rejected') markReadSoon([id]);
-      return Promise.all([
+    on('booking:changed', ({ id, status }) =>
+      Promise.all([
         syncReminders(),
         status !== 'requested' && refreshInbox(),
         status !== 'requested' && withdrawRequest(id),
-      ]);
-    }),
+      ]),
+    ),
     on('profile:changed', syncReminders),
   ];
   catchUp();
