@@ -6,6 +6,7 @@ const GRACE = 1500;
 
 const waiting = new Set();
 let down = false;
+let changes = 0;
 
 export const unavailable = () => new Refusal(503, 'unavailable');
 
@@ -16,10 +17,14 @@ function declareOutage() {
   waiting.clear();
 }
 
+/** Grows whenever a member comes, goes or takes another role. */
+export const memberChanges = () => changes;
+
 /** Follows the driver's heartbeats, which notice a frozen database as well as a dead one. */
 export function watchForOutages(client) {
   let countdown;
   client.on('topologyDescriptionChanged', ({ newDescription }) => {
+    changes += 1;
     if ([...newDescription.servers.values()].some((member) => member.isWritable)) {
       if (down) log.info('The database is back');
       clearTimeout(countdown);

@@ -1,9 +1,10 @@
 import { newId } from '../utils/ids.js';
 import { connection } from './connection.js';
-import { unavailable, unlessOutage } from './outages.js';
+import { memberChanges, unavailable, unlessOutage } from './outages.js';
 
 export const OUTBOX = 'outbox';
 
+// No longer than the driver lets an abort wait for its majority.
 const GIVE_UP_AFTER = 10_000;
 const TRANSACTION = { readConcern: { level: 'snapshot' }, writeConcern: { w: 'majority' } };
 
@@ -58,7 +59,10 @@ class UnitOfWork {
       await connection.getClient().bulkWrite(this.#writes, { session: this.session });
     } catch (error) {
       // The driver wraps a conflict in an error without the label that has the transaction retried.
-      throw error.cause ?? error;
+      if (error.cause) throw error.cause;
+      // It keeps a failed write's code in a map, which the log would show as empty.
+      for (const { code } of error.writeErrors?.values() ?? []) error.code = code;
+      throw error;
     }
   }
 }
@@ -69,9 +73,12 @@ class UnitOfWork {
  */
 export function runUnitOfWork(work, waitingSince = performance.now()) {
   let answered = false;
+  let changesBefore;
+  const isOverdue = () => performance.now() - waitingSince > GIVE_UP_AFTER;
 
   async function attempt(session) {
-    if (answered || performance.now() - waitingSince > GIVE_UP_AFTER) throw unavailable();
+    if (answered || isOverdue()) throw unavailable();
+    changesBefore = memberChanges();
     const unit = new UnitOfWork(session);
     const result = await work(unit);
     await unit.flush();
@@ -80,7 +87,15 @@ export function runUnitOfWork(work, waitingSince = performance.now()) {
     return result;
   }
 
+  // A transaction sees writes that have no majority yet. Its abort waits for one, but the driver
+  // hides an abort that failed, and a refusal could then rest on a write that is rolled back.
+  function doubt(error) {
+    throw isOverdue() || memberChanges() !== changesBefore ? unavailable() : error;
+  }
+
   return unlessOutage(() =>
     connection.getClient().withSession((session) => session.withTransaction(attempt, TRANSACTION)),
-  ).finally(() => (answered = true));
+  )
+    .catch(doubt)
+    .finally(() => (answered = true));
 }

@@ -25,7 +25,7 @@ export const processTitle = (ownerPid) => `mongod[server ${ownerPid}]`;
  * Resolves once it takes connections, to `{pid, exited, stop(), kill()}`; otherwise rejects with
  * an error that has mongod's `exitCode`.
  */
-export async function spawnMongod({ dbPath, port, replicaSet, keyFile, cacheGb = 1 }) {
+export async function spawnMongod({ dbPath, port, replicaSet, keyFile, cacheGb = 1, parameters }) {
   await mkdir(dbPath, { recursive: true, mode: 0o700 });
   const args = [
     ['--dbpath', dbPath],
@@ -35,7 +35,10 @@ export async function spawnMongod({ dbPath, port, replicaSet, keyFile, cacheGb =
     ['--quiet', '--slowms', 60_000],
     process.platform === 'win32' ? [] : ['--nounixsocket'],
     keyFile ? ['--keyFile', keyFile] : [],
-    ...Object.entries(PARAMETERS).map(([name, value]) => ['--setParameter', `${name}=${value}`]),
+    ...Object.entries({ ...PARAMETERS, ...parameters }).map(([name, value]) => [
+      '--setParameter',
+      `${name}=${value}`,
+    ]),
   ].flat();
   const child = spawn(await findMongod(), args, { argv0: processTitle(process.pid) });
 

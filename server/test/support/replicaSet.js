@@ -12,9 +12,9 @@ const NAME = 'childcare';
 // A fifth of MongoDB's defaults or less, so that a failover costs seconds.
 const QUICK_ELECTIONS = { electionTimeoutMillis: 2000, heartbeatIntervalMillis: 400 };
 
-async function startMember(dbPath) {
+async function startMember(dbPath, parameters) {
   const port = await freePort();
-  const spawn = () => spawnMongod({ dbPath, port, replicaSet: NAME, cacheGb: 0.25 });
+  const spawn = () => spawnMongod({ dbPath, port, replicaSet: NAME, cacheGb: 0.25, parameters });
   let mongod = await spawn();
   return {
     host: `127.0.0.1:${port}`,
@@ -37,10 +37,12 @@ export async function askMember({ host }, command) {
 }
 
 /** A replica set on loopback whose `members` can be killed, started again, frozen and thawed. */
-export async function startReplicaSet(size) {
+export async function startReplicaSet(size, parameters) {
   const folder = await temporaryFolder();
   const members = await Promise.all(
-    Array.from({ length: size }, (_, index) => startMember(join(folder, String(index)))),
+    Array.from({ length: size }, (_, index) =>
+      startMember(join(folder, String(index)), parameters),
+    ),
   );
   const hosts = members.map(({ host }) => host);
   await askMember(members[0], {
