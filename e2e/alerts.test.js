@@ -28,6 +28,8 @@ const { app, server, reem } = await launchWithFamilies();
 const busy = await approvedProvider(server, { capacity: 5 });
 const done = await completedBooking(reem, busy);
 await ok(reem.post(`/parent/bookings/${done.id}/review`, { rating: 5, text: 'Lovely' }));
+// This one is never opened, so that something is left to mark as read.
+await adjustBalance(busy, 1000);
 const credit = await adjustBalance(busy, 2500);
 const cancelled = await acceptedBooking(reem, busy);
 await ok(reem.post(`/parent/bookings/${cancelled.id}/cancel`, { reason: 'Plans changed' }));
