@@ -6,6 +6,7 @@ import { findMongod } from '../server/database/local/binary.js';
 import { exitWithError, StartupError } from '../server/utils/StartupError.js';
 import { findChromium } from './lib/chromium.js';
 import { buildWeb, exportPhones } from './lib/expo.js';
+import { nodeInBackground } from './lib/inBackground.js';
 import { ROOT, run, runNode } from './lib/run.js';
 
 const cores = availableParallelism();
@@ -51,6 +52,9 @@ if (filters.length && !named.length) {
   const steps = Object.keys(STEPS).join(' | ');
   exitWithError(new StartupError(`Usage: npm test -- [${steps}] [part of a file name]`));
 }
+
+// In a whole run, the slow export starts first and is only waited for in its turn.
+if (!named.length) STEPS.export = nodeInBackground(['scripts/test.js', 'export']);
 
 const results = [];
 for (const name of named.length ? named : Object.keys(STEPS)) {
