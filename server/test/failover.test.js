@@ -3,13 +3,13 @@ import { after, test } from 'node:test';
 
 import { askMember, startReplicaSet } from './support/replicaSet.js';
 import {
+  allUnavailable,
   bookingBody,
   eventually,
   fundedProvider,
   launchServer,
   ok,
   parentWithChildren,
-  refused,
   requestBooking,
 } from './support/index.js';
 
@@ -21,8 +21,6 @@ after(() => first.stop().finally(database.stop));
 const second = await first.sibling();
 
 const countReceipts = () => database.client.db().collection('receipts').countDocuments();
-const countAborts = async () =>
-  (await database.client.db().admin().serverStatus()).transactions.totalAborted;
 
 /** A request, an accept and a settlement, which share no account. Each takes a server to go to. */
 async function prepareCalls() {
@@ -53,13 +51,11 @@ async function repeatWithoutMajority(calls) {
   await setLag('alwaysOn');
   Promise.allSettled(calls.map((send) => send(first)));
   await eventually(async () => (await countReceipts()) === receipts + calls.length);
-  const aborts = await countAborts();
+  const aborts = await database.countAborts();
   const repeats = calls.map((send) => send(second));
-  await eventually(async () => (await countAborts()) >= aborts + calls.length);
+  await eventually(async () => (await database.countAborts()) >= aborts + calls.length);
   return { repeats, others, endLag: () => setLag('off') };
 }
-
-const unavailable = (calls) => Promise.all(calls.map((call) => refused(call, 503, 'unavailable')));
 
 async function assertEachMadeOnce(calls, receiptsBefore) {
   const made = await Promise.all(calls.map((send) => eventually(() => ok(send(second)))));
@@ -75,7 +71,7 @@ test('a repeat gets a 503 while its original reaches no majority', async (t) => 
   const receipts = await countReceipts();
   const { repeats, endLag } = await repeatWithoutMajority(calls);
   t.after(endLag);
-  await unavailable(repeats);
+  await allUnavailable(repeats);
   await endLag();
   await assertEachMadeOnce(calls, receipts);
 });
@@ -90,7 +86,7 @@ test('a repeat gets a 503 when a failover rolls its original back', async () => 
   await eventually(() => askMember(others.reverse()[0], { replSetStepUp: 1 }));
   await eventually(() => askMember(others[0], { replSetAbortPrimaryCatchUp: 1 }));
   await endLag();
-  await unavailable(repeats);
+  await allUnavailable(repeats);
   assert.equal(await eventually(countReceipts), receipts);
   await assertEachMadeOnce(calls, receipts);
 });

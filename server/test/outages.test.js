@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 
 import { startReplicaSet } from './support/replicaSet.js';
 import {
+  allUnavailable,
   approvedProvider,
   eventually,
   launchServer,
@@ -30,11 +31,9 @@ async function holdLock(provider) {
   session.startTransaction();
   const providers = database.client.db().collection('providers');
   await providers.updateOne({ _id: provider.id }, { $inc: { lockCount: 1 } }, { session });
-  const conflicts = async () =>
-    (await database.client.db().admin().serverStatus()).transactions.totalAborted;
-  const before = await conflicts();
+  const before = await database.countAborts();
   return {
-    contested: () => eventually(async () => (await conflicts()) > before),
+    contested: () => eventually(async () => (await database.countAborts()) > before),
     release: () => session.endSession(),
   };
 }
@@ -60,10 +59,8 @@ for (const [state, outage] of Object.entries(OUTAGES)) {
       provider.get('/home'),
       server.post('/auth/otp/request', { phone: newPhone() }),
     ];
-    const unavailable = (calls) =>
-      Promise.all(calls.map((call) => refused(call, 503, 'unavailable')));
-    await unavailable([...underWay, ...newCalls()]);
-    await unavailable(newCalls());
+    await allUnavailable([...underWay, ...newCalls()]);
+    await allUnavailable(newCalls());
     assert.equal((await message).error.code, 'unavailable');
 
     await outage.end();

@@ -74,3 +74,7 @@ export async function allItems(client, path) {
     params.set('cursor', page.nextCursor);
   }
 }
+
+/** Calls that must each get the 503 of a database that cannot answer. */
+export const allUnavailable = (calls) =>
+  Promise.all(calls.map((call) => refused(call, 503, 'unavailable')));

@@ -67,10 +67,12 @@ export async function startReplicaSet(size, parameters) {
 
   const url = `mongodb://${hosts}/childcare?replicaSet=${NAME}`;
   const client = new mongo.MongoClient(url, { heartbeatFrequencyMS: 1000 });
+  const countAborts = async () =>
+    (await client.db().admin().serverStatus()).transactions.totalAborted;
   async function stop() {
     await client.close();
     await Promise.all(members.map((member) => member.kill()));
     await rm(folder, { recursive: true, force: true });
   }
-  return { url, client, members, primary, stop };
+  return { url, client, members, primary, countAborts, stop };
 }
