@@ -13,9 +13,13 @@ const NAME = 'childcare';
 const QUICK_ELECTIONS = { electionTimeoutMillis: 2000, heartbeatIntervalMillis: 400 };
 
 async function startMember(dbPath, parameters) {
-  const port = await freePort();
+  let port;
   const spawn = () => spawnMongod({ dbPath, port, replicaSet: NAME, cacheGb: 0.25, parameters });
-  let mongod = await spawn();
+  // Another test may take the port before mongod has it.
+  let mongod = await eventually(async () => {
+    port = await freePort();
+    return spawn();
+  });
   return {
     host: `127.0.0.1:${port}`,
     kill: () => mongod.kill(),

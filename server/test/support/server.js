@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { mkdtemp, readFile, realpath, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -5,7 +6,6 @@ import { join } from 'node:path';
 import { mongo } from 'mongoose';
 
 import { stopOrphan } from '../../database/local/orphan.js';
-import { freePort } from '../../utils/freePort.js';
 import { createClock } from './clock.js';
 import { startGateway } from './gateway.js';
 import { httpMethods, sendRequest } from './http.js';
@@ -22,6 +22,9 @@ const TEST_SETTINGS = {
   REQUESTS_PER_MINUTE: '1000000',
 };
 
+// Below the ports that the system hands out, so that it gives this one to nobody during a restart.
+const pickPort = () => String(randomInt(20_000, 32_768));
+
 export const temporaryFolder = async () => realpath(await mkdtemp(join(tmpdir(), 'childcare-')));
 
 /**
@@ -37,7 +40,7 @@ export async function launchServer({ env = {}, now, nodeArgs, ...shared } = {}) 
     ...TEST_SETTINGS,
     ...gateway.env,
     DATA_DIR: ownDataDir,
-    PORT: String(await freePort()),
+    PORT: pickPort(),
     ...env,
   };
   const url = `http://127.0.0.1:${settings.PORT}`;
@@ -101,9 +104,12 @@ export async function launchServer({ env = {}, now, nodeArgs, ...shared } = {}) 
     },
   };
 
-  await server.restart().catch(async (error) => {
+  try {
+    await server.restart();
+    return server;
+  } catch (error) {
     await server.stop();
-    throw error;
-  });
-  return server;
+    if (env.PORT || !error.output?.includes(`Port ${settings.PORT} is in use`)) throw error;
+    return launchServer({ env, now, nodeArgs, ...shared });
+  }
 }
