@@ -2,6 +2,7 @@
 import { HOUR, MINUTE, ok } from '../server/test/support/index.js';
 
 const REASON = { reason: 'Plans changed' };
+const READ_BEFORE_ACCEPT = 0.8;
 const SETTLEMENT_PATHS = [['processing', 'paid'], ['processing', 'rejected'], ['rejected']];
 
 export const markOfBooking = ({ start }) => new Date(start).toISOString();
@@ -49,6 +50,9 @@ export function createTraffic({ providers, parents, staff, clock, caller }) {
     return record('bookings', call, ['starts_too_soon'], { mark: markOfBooking(body) });
   }
 
+  const readEverything = (provider) =>
+    ok(caller.as(provider).post('/notifications/read', { all: true }));
+
   /** More parents than there are places ask for one time, and all are accepted at once. */
   async function contest(dice) {
     const provider = dice.pick(providers);
@@ -57,6 +61,8 @@ export function createTraffic({ providers, parents, staff, clock, caller }) {
     const requests = await Promise.all(
       rivals.map((parent) => request(parent, provider, from, 1 + dice.below(2))),
     );
+    // Accepting an unread request writes the provider's unread count, which would hide a lost lock.
+    if (dice.chance(READ_BEFORE_ACCEPT)) await readEverything(provider);
     await Promise.all(
       requests.map(async (booking, index) => {
         if (!booking) return;
@@ -123,9 +129,9 @@ export function createTraffic({ providers, parents, staff, clock, caller }) {
   }
 
   async function lookAround(dice) {
-    const provider = caller.as(dice.pick(providers));
-    await ok(provider.get(dice.pick(['/home', '/wallet', '/transactions'])));
-    await ok(provider.post('/notifications/read', { all: true }));
+    const provider = dice.pick(providers);
+    await ok(caller.as(provider).get(dice.pick(['/home', '/wallet', '/transactions'])));
+    await readEverything(provider);
   }
 
   const ERRANDS = [

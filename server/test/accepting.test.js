@@ -99,23 +99,50 @@ test('a cancellation frees a place', async () => {
   await ok(accept(provider, requests[3]));
 });
 
-test('50 simultaneous accepts over two processes fill one place once', async () => {
-  const provider = await approvedProvider(server);
-  const phones = [provider, provider.via(await server.sibling())];
-  const windows = [tuesday('10:00', '12:00'), tuesday('11:00', '13:00')];
+/**
+ * Accepts a request for each window at once, taking turns between the phones. An unread request
+ * or a shared parent would make two accepts write one inbox, and so conflict without any lock.
+ */
+async function acceptTogether(phones, families, windows) {
+  const [provider] = phones;
   const requests = [];
-  while (requests.length < 50) {
-    requests.push(await requestBooking(parent, provider, windows[requests.length % 2]));
+  for (const [index, window] of windows.entries()) {
+    requests.push(await requestBooking(families[index % families.length], provider, window));
   }
+  await ok(provider.post('/notifications/read', { all: true }));
   const replies = await Promise.all(
-    requests.map((request, index) => accept(phones[index % 2], request)),
+    requests.map((request, index) => accept(phones[index % phones.length], request)),
   );
-  assert.equal(replies.filter(({ status }) => status === 200).length, 1);
-  assert.equal(replies.filter(({ body }) => body.error?.code === 'fully_booked').length, 49);
+  return replies.map(({ body }) => body.error?.code ?? body.status).sort();
+}
 
-  const { items } = await ok(provider.get('/bookings?status=requested&limit=100'));
-  assert.equal(items.length, 49);
-  assert.ok(items.every(({ statusHistory }) => statusHistory.length === 1));
+test('simultaneous accepts over two processes', async (t) => {
+  const sibling = await server.sibling();
+  const families = await Promise.all(Array.from({ length: 10 }, () => parentWithChildren(server)));
+  const phonesOf = (provider) => [provider, provider.via(sibling)];
+
+  await t.test('50 fill one place once', async () => {
+    const provider = await approvedProvider(server);
+    const windows = Array.from({ length: 50 }, (_, index) =>
+      index % 2 ? tuesday('11:00', '13:00') : tuesday('10:00', '12:00'),
+    );
+    const outcomes = await acceptTogether(phonesOf(provider), families, windows);
+    assert.deepEqual(outcomes, ['accepted', ...Array(49).fill('fully_booked')]);
+
+    const { items } = await ok(provider.get('/bookings?status=requested&limit=100'));
+    assert.equal(items.length, 49);
+    assert.ok(items.every(({ statusHistory }) => statusHistory.length === 1));
+  });
+
+  // Each process queues a provider's calls, so the 50 above give the two only one chance to meet.
+  await t.test('one of each pair wins, hour after hour', async () => {
+    const phones = phonesOf(await approvedProvider(server));
+    for (let hour = 10; hour < 20; hour += 1) {
+      const window = tuesday(`${hour}:00`, `${hour + 1}:00`);
+      const outcomes = await acceptTogether(phones, families, [window, window]);
+      assert.deepEqual(outcomes, ['accepted', 'fully_booked']);
+    }
+  });
 });
 
 test('touching ranges join, also across midnight', async () => {
